@@ -1,0 +1,67 @@
+import {
+  type ContentFieldError,
+  findMissingDilemmaFields,
+  findMissingTitleFields,
+  INTEGER_RANGES,
+} from '../catalog/content.rules.js';
+import type { Translations } from './catalog-file.schemas.js';
+import { CONCEPTS_FILE } from './catalog-layout.js';
+import { convertDilemmaEntry, convertTitleEntry } from './entry-to-content.js';
+import type { FileError } from './file-error.js';
+import type { CatalogFiles, TitleFile } from './read-catalog.js';
+
+export const LANGUAGES = ['en', 'ru'] as const;
+
+const MESSAGES: Record<ContentFieldError['code'], string> = {
+  required: 'Required unless status is draft',
+  too_few_options: `Expected at least ${INTEGER_RANGES.optionCount.min} options unless status is draft`,
+  all_weights_zero: 'Expected a non-zero weight unless status is draft',
+};
+
+/** Applies the editor's rules for publishing, with field paths as they are in the files. */
+export function checkCompleteness({ concepts, titles }: CatalogFiles): FileError[] {
+  const conceptErrors = concepts.flatMap(({ name, explanation }, index) => [
+    ...checkTranslations(name, CONCEPTS_FILE, `${index}.name`),
+    ...checkTranslations(explanation, CONCEPTS_FILE, `${index}.explanation`),
+  ]);
+  return [...conceptErrors, ...titles.flatMap(checkTitle)];
+}
+
+export function checkTranslations(text: Translations, file: string, field: string): FileError[] {
+  return LANGUAGES.filter((language) => text[language] === '').map((language) => ({
+    file,
+    field: `${field}.${language}`,
+    message: 'Required',
+  }));
+}
+
+function checkTitle(title: TitleFile): FileError[] {
+  const { file } = title;
+  const errors =
+    title.status === 'draft'
+      ? []
+      : convertFieldErrors(findMissingTitleFields(convertTitleEntry(title)), file);
+
+  for (const dilemma of title.dilemmas) {
+    if (dilemma.status === 'draft') continue;
+    if (title.status === 'draft') {
+      const message = `Expected draft in a draft title, received ${dilemma.status}`;
+      errors.push({ file, field: `${dilemma.field}.status`, message });
+    }
+    const missingFields = findMissingDilemmaFields(convertDilemmaEntry(dilemma));
+    errors.push(...convertFieldErrors(missingFields, file, `${dilemma.field}.`));
+  }
+  return errors;
+}
+
+function convertFieldErrors(
+  errors: ContentFieldError[],
+  file: string,
+  pathPrefix = '',
+): FileError[] {
+  return errors.map(({ field, code }) => ({
+    file,
+    field: pathPrefix + field.replace(/En$/, '.en').replace(/Ru$/, '.ru'),
+    message: MESSAGES[code],
+  }));
+}
