@@ -1,0 +1,18 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+
+/** Lays buttons out side by side, and wraps them when their labels do not fit on one line. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '42%' },
+});

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing, useIsCompactLayout } from '../theme';
+import type { RadioGroupProps } from './radioGroup';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TEXT_VARIANTS = {
+  regular: { selected: 'bodyStrong', unselected: 'body' },
+  small: { selected: 'captionStrong', unselected: 'caption' },
+} as const;
+
+interface SegmentedControlProps<Value> extends RadioGroupProps<Value> {
+  size?: keyof typeof TEXT_VARIANTS;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  size = 'small',
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  const isHorizontal = !useIsCompactLayout();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, isHorizontal && styles.row]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, styles[size], isHorizontal && styles.equalWidth]}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant={TEXT_VARIANTS[size][isSelected ? 'selected' : 'unselected']}
+                color={isSelected ? 'background' : 'textSecondary'}
+                isCentered
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { borderRadius: radii.sheet, backgroundColor: colors.surfaceRaised },
+  row: { flexDirection: 'row' },
+  target: { padding: spacing.xs },
+  regular: { minHeight: 50 },
+  small: { minHeight: sizes.touchTarget },
+  equalWidth: { flex: 1 },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.full },
+  selected: { backgroundColor: colors.text },
+}));

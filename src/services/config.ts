@@ -1,0 +1,5 @@
+export interface AppConfig {
+  primaryApiUrl: string;
+  backupApiUrl: string;
+  appVersion: string;
+}

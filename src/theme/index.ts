@@ -1,0 +1,5 @@
+export { applyOpacity, SCRIM_COLOR, type ColorName } from './colors';
+export { durationsMs, radii, sizes, spacing } from './metrics';
+export { createThemedStyles, ThemeProvider, useTheme, type ColorScheme } from './ThemeProvider';
+export { fonts, typography, type TextVariant } from './typography';
+export { useIsCompactLayout } from './useIsCompactLayout';
