@@ -1,0 +1,14 @@
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
