@@ -1,0 +1,55 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
+import { AppModule } from './app.module.js';
+import { ApiError } from './errors/api-error.js';
+import { sendError } from './errors/api-exception.filter.js';
+import { logResponse, NestLogger } from './logging/logger.js';
+import type { Settings } from './settings/settings.js';
+
+const MAX_JSON_BYTES = 100 * 1024;
+const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
+
+export async function createApp(
+  settings: Settings,
+  logger: Logger,
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    trustProxy: settings.TRUST_PROXY,
+    // During shutdown, a request on an open connection is served with `Connection: close`.
+    return503OnClosing: false,
+    // The router rejects a malformed URL before Nest's exception filter can see it.
+    frameworkErrors: (_error: FastifyError, _request: FastifyRequest, reply: FastifyReply) => {
+      sendError(reply, new ApiError('validationFailed', 'The request URL is malformed.'));
+    },
+  });
+  adapter.getInstance().addHook('onResponse', logResponse);
+  // With `bodyParser: false` below, only Fastify's JSON parser and multipart remain.
+  adapter.getInstance().removeContentTypeParser('text/plain');
+
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(() => settings),
+    adapter,
+    { logger: new NestLogger(logger), bodyParser: false, abortOnError: false },
+  );
+  app.enableCors({
+    origin: settings.CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['retry-after'],
+    maxAge: 7200,
+  });
+  // Clients on other origins display the posters.
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
+  return app;
+}

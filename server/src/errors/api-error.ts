@@ -1,0 +1,27 @@
+import { ERROR_STATUS_CODES, type ErrorCode } from './error-codes.js';
+import type { FieldError } from './error.schemas.js';
+
+/** An expected failure. `code` determines the HTTP status. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly statusCode: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fieldErrors?: FieldError[],
+  ) {
+    super(message);
+    this.statusCode = ERROR_STATUS_CODES[code];
+  }
+}
+
+/** A rate limit error; the response carries a `Retry-After` header. */
+export class RateLimitError extends ApiError {
+  readonly retryAfterSeconds: number;
+
+  constructor(code: ErrorCode, message: string, retryAfterMs: number) {
+    super(code, message);
+    this.retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
+  }
+}
