@@ -1,0 +1,5 @@
+import { createAppThunk } from '../createAppThunk';
+
+export const syncCatalog = createAppThunk('catalog/sync', (_, { extra }) =>
+  extra.catalog.syncCatalog(),
+);

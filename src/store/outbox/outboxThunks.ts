@@ -1,0 +1,12 @@
+import { createAppThunk } from '../createAppThunk';
+
+/** Sends the pending items now, ignoring the backoff. */
+export const syncNow = createAppThunk('outbox/syncNow', (_, { extra }) => extra.outbox.flush());
+
+export const retryOutboxItem = createAppThunk('outbox/retryItem', (itemId: string, { extra }) =>
+  extra.outbox.retryItem(itemId),
+);
+
+export const discardOutboxItem = createAppThunk('outbox/discardItem', (itemId: string, { extra }) =>
+  extra.outbox.discardItem(itemId),
+);
