@@ -39,7 +39,9 @@ export function castVote(
     dilemmaId,
     optionId,
     answeredAt: createChangeTimestamp(current?.answeredAt ?? null, nowMs),
-    previousAnswers: listAnswers(current),
+    // Confirming the same option again, as a double tap does, adds no point to the history.
+    previousAnswers:
+      current?.optionId === optionId ? current.previousAnswers : listAnswers(current),
     serverVote:
       current?.syncState === 'synced' ? toServerVote(current) : (current?.serverVote ?? null),
     ...PENDING_STATUS,

@@ -30,10 +30,10 @@ export function createListeners(services: Services) {
         state.app.bootStatus === 'ready' &&
         !accountCleared.match(action) &&
         slice.hasChanged(state, previousState),
-      effect: async (_action, { dispatch, getState }) => {
+      effect: async (_action, listenerApi) => {
         await slice
-          .saveState(services.storage, getState())
-          .catch(() => dispatch(storageWriteFailed()));
+          .saveState(services.storage, listenerApi.getState())
+          .catch(() => listenerApi.dispatch(storageWriteFailed()));
       },
     });
   }
@@ -48,9 +48,10 @@ export function createListeners(services: Services) {
   startListening({
     predicate: (_action, state, previousState) =>
       state.preferences.locale !== previousState.preferences.locale,
-    effect: (_action, { getState }) => {
-      services.locale.setValue(getState().preferences.locale);
-      if (getState().app.bootStatus === 'ready') services.outbox.startFlush();
+    effect: (_action, listenerApi) => {
+      const { app, preferences } = listenerApi.getState();
+      services.locale.setValue(preferences.locale);
+      if (app.bootStatus === 'ready') services.outbox.startFlush();
     },
   });
 

@@ -75,6 +75,7 @@ export function createAccountService(options: AccountServiceOptions) {
       if (refreshToken === null || session.state.getValue().user?.isAnonymous !== false) {
         throw new Error('signOut requires an account that is linked to an e-mail address');
       }
+      await session.updateSession(() => ({ isClearPending: true }));
       // Sign-out works offline: the only copy of an unrevoked token is removed below.
       await api.revokeRefreshToken(refreshToken).catch(() => undefined);
       await localAccount.clearAccount();

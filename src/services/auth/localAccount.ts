@@ -47,14 +47,14 @@ export function createLocalAccount(options: LocalAccountOptions) {
     await session.updateSession(() => ({ isClearPending: true }));
     await tokens.clearTokens();
     await votes.clearVotes();
+    clearCount.setValue(clearCount.getValue() + 1);
     await storage.removeDocuments(ACCOUNT_KEY_PREFIX);
     await session.clearSession();
-    clearCount.setValue(clearCount.getValue() + 1);
   }
 
   async function expireSession() {
-    const { user, isDeletionPending } = session.state.getValue();
-    if (isDeletionPending) return;
+    const { user, isDeletionPending, isClearPending } = session.state.getValue();
+    if (isDeletionPending || isClearPending) return;
     // Without a downloaded user nothing was uploaded, so there is no account to recover.
     if (!user) await tokens.clearTokens();
     await session.updateSession(() => ({ phase: user ? 'accountRecovery' : 'welcome' }));

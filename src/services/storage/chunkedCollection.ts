@@ -30,6 +30,8 @@ export function createChunkedCollection<Item>(
   // An id stays assigned until the next load, also when its item was removed or its write failed.
   const chunkIndexById = new Map<string, number>();
   let idsByChunkIndex: (string[] | undefined)[] = [];
+  // Chunks that held invalid data. The next update rewrites them with their valid items.
+  const damagedChunkIndexes = new Set<number>();
 
   function getChunkDefinition(chunkIndex: number) {
     return { key: `${keyPrefix}${chunkIndex}`, version, schema: chunkSchema };
@@ -49,6 +51,7 @@ export function createChunkedCollection<Item>(
   function resetAssignments() {
     chunkIndexById.clear();
     idsByChunkIndex = [];
+    damagedChunkIndexes.clear();
   }
 
   /** Loads every valid item. `isIntact` is false when a chunk or an item was invalid. */
@@ -62,35 +65,36 @@ export function createChunkedCollection<Item>(
     );
     resetAssignments();
     const loadedItems: Record<string, Item> = {};
-    let isIntact = chunks.every(({ values }) => values !== null);
     for (const { chunkIndex, values } of chunks) {
+      if (values === null) damagedChunkIndexes.add(chunkIndex);
       for (const value of values ?? []) {
         const { success, output } = v.safeParse(itemSchema, value);
         if (success) {
           loadedItems[getId(output)] = output;
           assignId(getId(output), chunkIndex);
         } else {
-          isIntact = false;
+          damagedChunkIndexes.add(chunkIndex);
         }
       }
     }
     items.setValue(loadedItems);
-    return { isIntact };
+    return { isIntact: damagedChunkIndexes.size === 0 };
   }
 
   async function writeChanges(changes: ItemChanges<Item>) {
     const nextItems = { ...items.getValue() };
-    const changedChunkIndexes = new Set<number>();
+    const changedChunkIndexes = new Set(damagedChunkIndexes);
     for (const [id, item] of changes) {
       if (item === nextItems[id]) continue;
       changedChunkIndexes.add(chunkIndexById.get(id) ?? assignId(id, findFreeChunkIndex()));
-      if (item === undefined) delete nextItems[id];
+      if (item === undefined) Reflect.deleteProperty(nextItems, id);
       else nextItems[id] = item;
     }
     for (const chunkIndex of changedChunkIndexes) {
       const chunkItems = (idsByChunkIndex[chunkIndex] ?? []).flatMap((id) => nextItems[id] ?? []);
       await storage.writeDocument(getChunkDefinition(chunkIndex), chunkItems);
     }
+    damagedChunkIndexes.clear();
     if (changedChunkIndexes.size > 0) items.setValue(nextItems);
   }
 

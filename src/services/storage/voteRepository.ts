@@ -40,12 +40,10 @@ export function createVoteRepository(storage: DocumentStorage) {
     return collection.updateItems((votes) => new Map([[dilemmaId, getNext(votes[dilemmaId])]]));
   }
 
-  /** A null `optionId` removes the vote. Saving the current choice again changes nothing. */
+  /** A null `optionId` removes the vote. */
   function saveVote(dilemmaId: string, optionId: string | null) {
     return updateVote(dilemmaId, (current) =>
-      (current?.optionId ?? null) === optionId
-        ? current
-        : castVote(current, { dilemmaId, optionId }, Date.now()),
+      castVote(current, { dilemmaId, optionId }, Date.now()),
     );
   }
 

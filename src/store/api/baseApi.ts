@@ -9,10 +9,10 @@ interface EndpointOptions {
   waitsForOutbox?: boolean;
 }
 
-const sendQuery: BaseQueryFn<ApiRequest, unknown, Failure, EndpointOptions> = async (
+const sendQuery: BaseQueryFn<ApiRequest, unknown, Failure, EndpointOptions | undefined> = async (
   request,
   { extra },
-  options?: EndpointOptions,
+  options,
 ) => {
   // RTK Query declares the thunk extra argument as `unknown`; `createStore` passes the services.
   const { apiClient, outbox } = extra as Services;

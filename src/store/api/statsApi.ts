@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-invalid-void-type -- RTK Query's type for no argument. */
 import type { Recommendation, Stats, StatsBreakdown } from '../../domain/stats';
 import { baseApi } from './baseApi';
 
