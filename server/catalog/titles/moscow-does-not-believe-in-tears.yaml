@@ -28,7 +28,7 @@ dilemmas:
         Родственники уехали и оставили на вас квартиру в высотке. Подруга Людмила зовёт на ужин
         перспективных мужчин и хочет, чтобы вы обе представились профессорскими дочками. Вы стоите у
         станка, она работает на хлебозаводе, и на таких, по её словам, эти гости даже не посмотрят.
-        Без вас её легенда рассыплется.
+        Без вас её легенда развалится.
     options:
       - slug: play-along
         text:
@@ -42,11 +42,11 @@ dilemmas:
       - slug: introduce-myself
         text:
           en: >-
-            Tell the guests where I work, even if it exposes her. Whoever likes me should know who I
-            am.
+            Tell the guests where I work, even if it exposes her. They should know the truth about
+            who I am.
           ru: >-
-            Скажу гостям, где работаю, даже если это её выдаст. Кому я понравлюсь, тот должен знать,
-            кто я.
+            Скажу гостям, где работаю, даже если это её выдаст. Пусть знают правду: чужая биография
+            мне не нужна.
         weights: { pragIdeal: 0, indColl: -1, truthMercy: -2 }
       - slug: stay-away
         text:

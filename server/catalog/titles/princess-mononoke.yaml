@@ -87,8 +87,8 @@ dilemmas:
             Turn back with every gun, whatever we lose by it. The town is its people, and I stand
             with them.
           ru: >-
-            Поверну назад со всеми стрелками, чего бы это ни стоило. Там весь мой народ, и моё место
-            с ним.
+            Поверну назад со всеми стрелками, чего бы это ни стоило. Там все мои люди, и моё место
+            рядом с ними.
         weights: { pragIdeal: 1, indColl: 2, truthMercy: 0 }
       - slug: press-on
         text:

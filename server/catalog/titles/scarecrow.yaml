@@ -43,9 +43,13 @@ dilemmas:
         weights: { pragIdeal: 0, indColl: 0, truthMercy: -2 }
       - slug: blame-us-all
         text:
-          en: Tell them we all skipped and should bear it together, even if they turn on me.
-          ru: Скажу, что сбежали мы все и расплачиваться надо вместе, даже если на меня накинутся.
-        weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
+          en: >-
+            Name nobody, and say that we all skipped and should bear it together, even if they turn
+            on me.
+          ru: >-
+            Никого не выдам и скажу, что сбежали мы все и расплачиваться надо вместе, даже если на
+            меня накинутся.
+        weights: { pragIdeal: 0, indColl: 2, truthMercy: 1 }
     outcome:
       en: >-
         Lena takes the blame. The class declares a boycott and hounds her, and Dima keeps putting

@@ -75,14 +75,14 @@ dilemmas:
     setup:
       en: >-
         Michael, the architect of the neighbourhood, has been blaming himself for the chaos that you
-        cause. Chidi is being eaten alive by the secrets he keeps for you, yet he has just resolved
-        to go on keeping them. Your lessons are working, and in time you might really belong here.
-        Now Michael calls everyone together and asks anyone who knows anything to speak.
+        cause. Chidi is being eaten alive by the secrets he keeps for you, yet he has never given
+        you away. Your lessons are working, and in time you might really belong here. Now Michael
+        calls everyone together and asks anyone who knows anything to speak.
       ru: >-
         Майкл, архитектор района, винит себя в хаосе, который творится из-за вас. Чиди изводится от
-        тайн, которые ради вас хранит, но только что решил хранить их и дальше. Уроки не проходят
-        даром, и со временем вы, может быть, и правда заслужите здесь место. И вот Майкл собирает
-        всех жителей и просит отозваться тех, кто хоть что-то знает.
+        тайн, которые ради вас хранит, но до сих пор вас не выдал. Уроки не проходят даром, и со
+        временем вы, может быть, и правда заслужите здесь место. И вот Майкл собирает всех жителей и
+        просит отозваться тех, кто хоть что-то знает.
     options:
       - slug: confess
         text:
