@@ -9,11 +9,25 @@ import { ApiExceptionFilter } from './errors/api-exception.filter.js';
 import { HealthController } from './health/health.controller.js';
 import { PostersModule } from './posters/posters.module.js';
 import { RateLimitGuard } from './rate-limit/rate-limit.guard.js';
+import { RecommendationsModule } from './recommendations/recommendations.module.js';
 import { SETTINGS, type Settings } from './settings/settings.js';
+import { StatsModule } from './stats/stats.module.js';
+import { UsersModule } from './users/users.module.js';
 import { ValidationPipe } from './validation/validation.pipe.js';
+import { VotesModule } from './votes/votes.module.js';
 
 @Module({
-  imports: [DatabaseModule, AuthModule, CatalogModule, PostersModule, CuratorModule],
+  imports: [
+    DatabaseModule,
+    AuthModule,
+    UsersModule,
+    VotesModule,
+    StatsModule,
+    RecommendationsModule,
+    CatalogModule,
+    PostersModule,
+    CuratorModule,
+  ],
   controllers: [HealthController],
   providers: [
     { provide: APP_FILTER, useClass: ApiExceptionFilter },

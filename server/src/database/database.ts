@@ -8,6 +8,7 @@ import * as schema from './schema/index.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 4000;
+const DRIZZLE_CONFIG = { schema, casing: 'snake_case' } as const;
 
 /** Runs queries: the connection pool or an open transaction. */
 export type Database = PgDatabase<
@@ -28,7 +29,19 @@ export function connectDatabase(
   // so each client gets a listener for the time that it is checked out.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', onConnectionError));
-  return drizzle({ client: pool, schema, casing: 'snake_case' });
+
+  const database = drizzle({ client: pool, ...DRIZZLE_CONFIG });
+  // Drizzle's own pooled transaction never releases a client on which BEGIN fails, so restarts of
+  // PostgreSQL under load would exhaust the pool.
+  database.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export async function migrateDatabase(database: PooledDatabase): Promise<void> {

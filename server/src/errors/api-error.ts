@@ -25,3 +25,10 @@ export class RateLimitError extends ApiError {
     this.retryAfterSeconds = Math.ceil(retryAfterMs / 1000);
   }
 }
+
+/** An access token stays valid for up to 15 minutes after its user is deleted or merged. */
+export class UserNotFoundError extends ApiError {
+  constructor() {
+    super('unauthorized', 'The user of the access token no longer exists.');
+  }
+}

@@ -14,10 +14,11 @@ export type OptionCounts = Record<string, number>;
 export type Groups = Record<string, OptionCounts>;
 export type GroupCounts = Record<Breakdown, Groups>;
 
+/** A tally row, or a subtotal in which the column that was summed over is null. */
 export interface Tally {
   optionId: string;
-  ageBand: string;
-  country: string;
+  ageBand: string | null;
+  country: string | null;
   count: number;
 }
 
@@ -48,6 +49,14 @@ function addCount(counts: OptionCounts, optionId: string, count: number): void {
   counts[optionId] = (counts[optionId] ?? 0) + count;
 }
 
+function mergeCounts(groups: readonly OptionCounts[]): OptionCounts {
+  const mergedCounts: OptionCounts = {};
+  for (const counts of groups) {
+    for (const [optionId, count] of Object.entries(counts)) addCount(mergedCounts, optionId, count);
+  }
+  return mergedCounts;
+}
+
 function calculateDistance(left: OptionCounts, right: OptionCounts): number {
   return Object.keys({ ...left, ...right }).reduce(
     (sum, optionId) => sum + Math.abs((left[optionId] ?? 0) - (right[optionId] ?? 0)),
@@ -58,10 +67,10 @@ function calculateDistance(left: OptionCounts, right: OptionCounts): number {
 function groupTallies(tallies: readonly Tally[]): GroupCounts {
   const groups = createGroupCounts();
   for (const { optionId, ageBand, country, count } of tallies) {
-    addCount((groups.all[ALL_GROUP_KEY] ??= {}), optionId, count);
-    addCount((groups.age[ageBand] ??= {}), optionId, count);
-    addCount((groups.country[country] ??= {}), optionId, count);
+    if (ageBand !== null) addCount((groups.age[ageBand] ??= {}), optionId, count);
+    if (country !== null) addCount((groups.country[country] ??= {}), optionId, count);
   }
+  groups.all[ALL_GROUP_KEY] = mergeCounts(Object.values(groups.age));
   return groups;
 }
 
@@ -86,10 +95,7 @@ function selectVisibleGroups(groups: Groups): Groups {
   const visibleGroups = Object.fromEntries(namedGroups.map(({ key, counts }) => [key, counts]));
   if (namedGroups.length === 0 || mergedSize === 0) return visibleGroups;
 
-  const otherCounts: OptionCounts = {};
-  for (const { counts } of mergedGroups) {
-    for (const [optionId, count] of Object.entries(counts)) addCount(otherCounts, optionId, count);
-  }
+  const otherCounts = mergeCounts(mergedGroups.map(({ counts }) => counts));
   return { ...visibleGroups, [OTHER_GROUP_KEY]: otherCounts };
 }
 

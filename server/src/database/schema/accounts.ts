@@ -17,6 +17,8 @@ export const users = pgTable('users', {
   createdAt: timestamptz().notNull().defaultNow(),
 });
 
+export type User = typeof users.$inferSelect;
+
 export const refreshTokens = pgTable(
   'refresh_tokens',
   {

@@ -1,0 +1,23 @@
+import { Injectable } from '@nestjs/common';
+import { UserNotFoundError } from '../errors/api-error.js';
+import { RecommendationsRepository } from './recommendations.repository.js';
+import {
+  rankRecommendations,
+  selectTargetPoles,
+  type Recommendation,
+} from './recommendations.rules.js';
+
+@Injectable()
+export class RecommendationsService {
+  constructor(private readonly repository: RecommendationsRepository) {}
+
+  async listRecommendations(userId: string): Promise<Recommendation[]> {
+    const answerTotals = await this.repository.findAnswerTotals(userId);
+    if (!answerTotals) throw new UserNotFoundError();
+
+    const targetPoles = selectTargetPoles(answerTotals);
+    if (targetPoles.length === 0) return [];
+    const tags = await this.repository.findCandidateTags(userId, targetPoles);
+    return rankRecommendations(userId, targetPoles, tags);
+  }
+}

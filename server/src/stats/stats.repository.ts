@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../database/database.js';
+import { InjectDatabase } from '../database/database.module.js';
+import {
+  dilemmas,
+  options,
+  statsSnapshots,
+  titles,
+  voteTallies,
+} from '../database/schema/index.js';
+import { IS_RELEASED_DILEMMA } from '../votes/vote-statement.js';
+import type { Tally } from './stats.rules.js';
+
+export type SnapshotRow = typeof statsSnapshots.$inferInsert;
+
+@Injectable()
+export class StatsRepository {
+  private readonly findTalliesStatement;
+
+  constructor(@InjectDatabase() private readonly database: Database) {
+    this.findTalliesStatement = database
+      .select({
+        dilemmaId: dilemmas.id,
+        optionIds: sql<string[]>`array(
+          select id from ${options} where dilemma_id = ${dilemmas.id} order by "order"
+        )`,
+        tallies: sql<Tally[]>`(
+          select coalesce(json_agg(subtotal), '[]')
+          from (
+            select option_id as "optionId", age_band as "ageBand", country, sum(count) as count
+            from ${voteTallies}
+            where dilemma_id = ${dilemmas.id}
+            group by grouping sets ((option_id, age_band), (option_id, country))
+          ) as subtotal
+        )`,
+        snapshots: statsSnapshots.groupCounts,
+        version: statsSnapshots.version,
+      })
+      .from(dilemmas)
+      .innerJoin(titles, IS_RELEASED_DILEMMA)
+      .leftJoin(statsSnapshots, eq(statsSnapshots.dilemmaId, dilemmas.id))
+      .where(sql`${dilemmas.id} = any(${sql.placeholder('dilemmaIds')})`)
+      .orderBy(dilemmas.id)
+      .prepare('find_tallies');
+  }
+
+  /** Reads tallies and snapshots in one statement, so that they are consistent. Sorted by id. */
+  findTallies(dilemmaIds: string[]) {
+    return this.findTalliesStatement.execute({ dilemmaIds });
+  }
+
+  /**
+   * Stores each row whose `version` directly follows the stored one, and returns the dilemma ids
+   * of the others. `rows` must be sorted by dilemma id, so that concurrent calls cannot deadlock.
+   */
+  async saveSnapshots(rows: SnapshotRow[]): Promise<string[]> {
+    if (rows.length === 0) return [];
+    const savedRows = await this.database
+      .insert(statsSnapshots)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: statsSnapshots.dilemmaId,
+        set: { groupCounts: sql`excluded.group_counts`, version: sql`excluded.version` },
+        setWhere: sql`${statsSnapshots.version} = excluded.version - 1`,
+      })
+      .returning({ dilemmaId: statsSnapshots.dilemmaId });
+    const savedIds = new Set(savedRows.map((row) => row.dilemmaId));
+    return rows.map((row) => row.dilemmaId).filter((dilemmaId) => !savedIds.has(dilemmaId));
+  }
+}
