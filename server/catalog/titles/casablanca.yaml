@@ -49,7 +49,7 @@ dilemmas:
             Tell Renault openly that nobody is bought under my roof. Some things are worth being
             closed down for.
           ru: Прямо скажу Рено, что под моей крышей людей не покупают. Ради такого не жалко и кафе.
-        weights: { pragIdeal: 2, indColl: 1, truthMercy: -1 }
+        weights: { pragIdeal: 2, indColl: 0, truthMercy: -1 }
     outcome:
       en: >-
         Rick tells the husband to bet on 22, and it comes up twice. The couple can now pay for their

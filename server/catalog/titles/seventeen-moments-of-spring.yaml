@@ -35,21 +35,21 @@ dilemmas:
       - slug: describe-odds
         text:
           en: >-
-            Tell him bluntly how poor his chances are, even if he then refuses. I will not use a man
-            blindfolded.
+            Tell him bluntly how poor his chances are. He may panic, but only the truth will make
+            him careful.
           ru: >-
-            Прямо скажу, как малы его шансы, даже если он откажется. Использовать человека втёмную я
-            не стану.
-        weights: { pragIdeal: 1, indColl: 0, truthMercy: -2 }
+            Прямо скажу, как малы его шансы. Он может запаниковать, но только правда научит его
+            осторожности.
+        weights: { pragIdeal: -1, indColl: 0, truthMercy: -2 }
       - slug: spare-professor
         text:
           en: >-
-            Leave him in peace and look for another channel, however long it takes. This man has
-            suffered enough.
+            Look for another channel, however long it takes. This man has suffered enough, and no
+            cause entitles me to him.
           ru: >-
-            Оставлю его в покое и буду искать другую связь, сколько бы это ни заняло. Он уже
-            настрадался.
-        weights: { pragIdeal: 0, indColl: -1, truthMercy: 2 }
+            Буду искать другую связь, сколько бы это ни заняло. Он уже настрадался, и никакая цель
+            не даёт мне прав на него.
+        weights: { pragIdeal: 1, indColl: -1, truthMercy: 2 }
       - slug: send-professor
         text:
           en: >-
