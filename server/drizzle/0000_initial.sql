@@ -93,10 +93,16 @@ CREATE TABLE "options" (
 --> statement-breakpoint
 CREATE TABLE "posters" (
 	"id" text PRIMARY KEY NOT NULL,
+	"source_hash" text NOT NULL,
 	"grid_image" "bytea" NOT NULL,
 	"large_image" "bytea" NOT NULL,
-	"thumbhash" text NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"thumbhash" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revision_tokens" (
+	"revision" bigint PRIMARY KEY NOT NULL,
+	"token" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "revision_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "title_tags" (

@@ -2,12 +2,15 @@ import { z } from 'zod';
 import {
   AXES,
   CONTENT_STATUSES,
-  findDuplicateIndexes,
   INTEGER_RANGES,
   MAX_TEXT_LENGTHS,
-  normalizeText,
   TITLE_TYPES,
 } from '../catalog/content.rules.js';
+import {
+  createRangeSchema,
+  createTextSchema,
+  rejectDuplicates,
+} from '../catalog/content.schemas.js';
 
 // The YAML parser yields only strings and nulls, so that the names 1917 and 007 stay text.
 // These schemas convert each scalar to the type of its field.
@@ -26,12 +29,14 @@ const booleanSchema = z.string().trim().pipe(z.stringbool());
 const integerSchema = z
   .string()
   .trim()
-  .regex(/^[+-]?\d+$/, { error: (issue) => `Expected an integer, received "${issue.input}"` })
+  .regex(/^[+-]?\d+$/, {
+    error: (issue) => `Expected an integer, received "${String(issue.input)}"`,
+  })
   // Adding 0 turns -0 into 0.
   .transform((digits) => Number(digits) + 0);
 
-function createRangeSchema({ min, max }: { min: number; max: number }) {
-  return integerSchema.pipe(z.number().min(min).max(max));
+function createIntegerSchema(range: { min: number; max: number }) {
+  return integerSchema.pipe(createRangeSchema(range));
 }
 
 function createEnumSchema<const Values extends readonly string[]>(values: Values) {
@@ -39,7 +44,6 @@ function createEnumSchema<const Values extends readonly string[]>(values: Values
     .string()
     .trim()
     .transform((text) => values.find((value) => value.toLowerCase() === text.toLowerCase()))
-    .pipe(z.unknown())
     .pipe(z.enum(values));
 }
 
@@ -53,30 +57,12 @@ function allowAbsent<Schema extends z.ZodType>(schema: Schema) {
 }
 
 function createTranslationsSchema(maxLength: number) {
-  const textSchema = applyDefault(
-    z
-      .string()
-      .overwrite(normalizeText)
-      .max(maxLength)
-      .refine((text) => !text.includes('\0'), 'Text contains a NUL character'),
-    '',
-  );
+  const textSchema = applyDefault(createTextSchema(maxLength), '');
   return applyDefault(z.strictObject({ en: textSchema, ru: textSchema }), {});
 }
 
-function rejectDuplicates<Field extends string>(field: Field) {
-  return (items: Record<Field, unknown>[], context: z.RefinementCtx) => {
-    // `false` may repeat: a flag is unique only where it is set.
-    const values = items.map((item) => (item[field] === false ? undefined : item[field]));
-    for (const index of findDuplicateIndexes(values)) {
-      const message = `Duplicate value ${JSON.stringify(values[index])}`;
-      context.addIssue({ code: 'custom', path: [index, field], message });
-    }
-  };
-}
-
 const statusSchema = createEnumSchema(CONTENT_STATUSES);
-const weightSchema = applyDefault(createRangeSchema(INTEGER_RANGES.weight), '0');
+const weightSchema = applyDefault(createIntegerSchema(INTEGER_RANGES.weight), '0');
 
 const optionSchema = z.strictObject({
   slug: slugSchema,
@@ -91,11 +77,11 @@ const optionSchema = z.strictObject({
 const dilemmaSchema = z.strictObject({
   slug: slugSchema,
   status: allowAbsent(statusSchema),
-  order: allowAbsent(createRangeSchema(INTEGER_RANGES.order)),
+  order: allowAbsent(createIntegerSchema(INTEGER_RANGES.order)),
   heading: createTranslationsSchema(MAX_TEXT_LENGTHS.heading),
   characterName: createTranslationsSchema(MAX_TEXT_LENGTHS.characterName),
   spoiler: applyDefault(booleanSchema, 'true'),
-  seasonNumber: allowAbsent(createRangeSchema(INTEGER_RANGES.seasonNumber)),
+  seasonNumber: allowAbsent(createIntegerSchema(INTEGER_RANGES.seasonNumber)),
   concept: allowAbsent(slugSchema),
   setup: createTranslationsSchema(MAX_TEXT_LENGTHS.setup),
   options: applyDefault(
@@ -113,14 +99,14 @@ const dilemmaSchema = z.strictObject({
 const tagSchema = z.strictObject({
   axis: createEnumSchema(AXES),
   direction: integerSchema.pipe(z.literal([-1, 1])),
-  strength: createRangeSchema(INTEGER_RANGES.tagStrength),
+  strength: createIntegerSchema(INTEGER_RANGES.tagStrength),
 });
 
 export const titleFileSchema = z
   .strictObject({
     status: applyDefault(statusSchema, 'published'),
     type: createEnumSchema(TITLE_TYPES),
-    year: allowAbsent(createRangeSchema(INTEGER_RANGES.year)),
+    year: allowAbsent(createIntegerSchema(INTEGER_RANGES.year)),
     name: createTranslationsSchema(MAX_TEXT_LENGTHS.name),
     synopsis: createTranslationsSchema(MAX_TEXT_LENGTHS.synopsis),
     isPsychologyThemed: applyDefault(booleanSchema, 'false'),

@@ -14,8 +14,8 @@ export const LANGUAGES = ['en', 'ru'] as const;
 
 const MESSAGES: Record<ContentFieldError['code'], string> = {
   required: 'Required unless status is draft',
-  too_few_options: `Expected at least ${INTEGER_RANGES.optionCount.min} options unless status is draft`,
-  all_weights_zero: 'Expected a non-zero weight unless status is draft',
+  tooFewOptions: `Expected at least ${INTEGER_RANGES.optionCount.min} options unless status is draft`,
+  allWeightsZero: 'Expected a non-zero weight unless status is draft',
 };
 
 /** Applies the editor's rules for publishing, with field paths as they are in the files. */

@@ -1,3 +1,4 @@
+import { sortTags } from '../catalog/content.rules.js';
 import type {
   ConceptEntry,
   DilemmaEntry,
@@ -24,7 +25,7 @@ export function convertTitleEntry(entry: TitleEntry) {
     synopsisEn: entry.synopsis.en,
     synopsisRu: entry.synopsis.ru,
     isPsychologyThemed: entry.isPsychologyThemed,
-    tags: entry.tags,
+    tags: sortTags(entry.tags),
     status: entry.status,
   };
 }
@@ -49,7 +50,7 @@ export function convertDilemmaEntry(entry: DilemmaEntry) {
   };
 }
 
-function convertOptionEntry({ slug, text, weights, isCharacterChoice }: OptionEntry) {
+export function convertOptionEntry({ slug, text, weights }: OptionEntry) {
   return {
     slug,
     textEn: text.en,
@@ -57,6 +58,5 @@ function convertOptionEntry({ slug, text, weights, isCharacterChoice }: OptionEn
     wPragIdeal: weights.pragIdeal,
     wIndColl: weights.indColl,
     wTruthMercy: weights.truthMercy,
-    isCharacterChoice,
   };
 }

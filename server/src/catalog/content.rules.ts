@@ -1,5 +1,3 @@
-// The app's fake server imports this file, so it has no imports of its own.
-
 export const CONTENT_STATUSES = ['draft', 'published', 'retired'] as const;
 export const TITLE_TYPES = ['film', 'series'] as const;
 export const AXES = ['pragIdeal', 'indColl', 'truthMercy'] as const;
@@ -34,7 +32,7 @@ export const INTEGER_RANGES = {
 export interface ContentFieldError {
   /** Dot-separated path, such as `setupRu` or `options.1.textEn`. */
   field: string;
-  code: 'required' | 'too_few_options' | 'all_weights_zero';
+  code: 'required' | 'tooFewOptions' | 'allWeightsZero';
 }
 
 interface RequiredTitleFields {
@@ -69,30 +67,60 @@ export function normalizeText(text: string): string {
 }
 
 /** What a title lacks for any status other than `draft`. */
-export function findMissingTitleFields(title: RequiredTitleFields): ContentFieldError[] {
-  return findEmptyFields(title, ['nameEn', 'nameRu', 'year', 'synopsisEn', 'synopsisRu']);
+export function findMissingTitleFields(
+  title: RequiredTitleFields,
+  pathPrefix = '',
+): ContentFieldError[] {
+  return findEmptyFields(
+    title,
+    ['nameEn', 'nameRu', 'year', 'synopsisEn', 'synopsisRu'],
+    pathPrefix,
+  );
 }
 
 /** What a dilemma lacks for any status other than `draft`. */
 export function findMissingDilemmaFields(dilemma: RequiredDilemmaFields): ContentFieldError[] {
   const errors = findEmptyFields(dilemma, ['setupEn', 'setupRu']);
   if (dilemma.options.length < INTEGER_RANGES.optionCount.min) {
-    errors.push({ field: 'options', code: 'too_few_options' });
+    errors.push({ field: 'options', code: 'tooFewOptions' });
   }
   dilemma.options.forEach((option, index) => {
     errors.push(...findEmptyFields(option, ['textEn', 'textRu'], `options.${index}.`));
     if (option.wPragIdeal === 0 && option.wIndColl === 0 && option.wTruthMercy === 0) {
-      errors.push({ field: `options.${index}.weights`, code: 'all_weights_zero' });
+      errors.push({ field: `options.${index}.weights`, code: 'allWeightsZero' });
     }
   });
   return errors;
 }
 
-/** Indexes of the values that equal an earlier one. `undefined` is never a duplicate. */
-export function findDuplicateIndexes(values: readonly unknown[]): number[] {
-  return values.flatMap((value, index) =>
-    value !== undefined && values.indexOf(value) < index ? [index] : [],
-  );
+/** Phones keep content that was ever published, so it cannot become a draft again. */
+export function isStatusChangeAllowed(current: ContentStatus, next: ContentStatus): boolean {
+  return current === 'draft' ? next !== 'retired' : next !== 'draft';
+}
+
+/** Whether a save adds or removes an option, which a dilemma with votes does not allow. */
+export function isOptionSetChanged(
+  current: readonly { id: string }[],
+  next: readonly { id: string }[],
+): boolean {
+  const currentIds = new Set(current.map((option) => option.id));
+  return current.length !== next.length || next.some((option) => !currentIds.has(option.id));
+}
+
+/** A save that states no `expectedVersion` is never stale. */
+export function isVersionStale(storedVersion: number, expectedVersion?: number): boolean {
+  return expectedVersion !== undefined && expectedVersion !== storedVersion;
+}
+
+/** The stored order of a title's tags. */
+export function sortTags<Tag extends { axis: Axis }>(tags: readonly Tag[]): Tag[] {
+  return AXES.flatMap((axis) => tags.filter((tag) => tag.axis === axis));
+}
+
+/** The `order` that puts a new dilemma after the existing ones of its title. */
+export function getNextOrder(dilemmas: readonly { order: number }[]): number {
+  const { min, max } = INTEGER_RANGES.order;
+  return Math.min(Math.max(min, ...dilemmas.map(({ order }) => order + 1)), max);
 }
 
 function findEmptyFields<Field extends string>(

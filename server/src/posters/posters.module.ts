@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { PostersController } from './posters.controller.js';
 
-@Module({})
+@Module({ controllers: [PostersController] })
 export class PostersModule {}

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { relations, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -14,6 +14,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { AXES, CONTENT_STATUSES, TITLE_TYPES } from '../../catalog/content.rules.js';
 import { users } from './accounts.js';
 import { timestamptz } from './columns.js';
 
@@ -22,9 +23,9 @@ const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 /** Absent text is stored as '', never as null. */
 const optionalText = () => text().notNull().default('');
 
-export const contentStatusEnum = pgEnum('content_status', ['draft', 'published', 'retired']);
-export const titleTypeEnum = pgEnum('title_type', ['film', 'series']);
-export const axisEnum = pgEnum('axis', ['pragIdeal', 'indColl', 'truthMercy']);
+export const contentStatusEnum = pgEnum('content_status', CONTENT_STATUSES);
+export const titleTypeEnum = pgEnum('title_type', TITLE_TYPES);
+export const axisEnum = pgEnum('axis', AXES);
 
 /** At most one row. Each edit increments `revision` inside its own transaction. */
 export const catalogRevision = pgTable(
@@ -35,6 +36,15 @@ export const catalogRevision = pgTable(
   },
   (table) => [check('catalog_revision_single_row', sql`${table.id}`)],
 );
+
+/**
+ * A cursor names its revision by a random token. Another database, or this one after a restore,
+ * reuses revision numbers for different content, but never a token.
+ */
+export const revisionTokens = pgTable('revision_tokens', {
+  revision: bigint({ mode: 'number' }).primaryKey(),
+  token: uuid().notNull().unique().defaultRandom(),
+});
 
 /** Ids of deleted titles, dilemmas and concepts, for incremental catalog syncs. */
 export const deletions = pgTable(
@@ -57,12 +67,13 @@ export const concepts = pgTable('concepts', {
 });
 
 export const posters = pgTable('posters', {
-  /** Hash of the source image, which makes poster URLs immutable. */
+  /** Hash of `largeImage`, from which `gridImage` and `thumbhash` are derived. */
   id: text().primaryKey(),
+  /** Hash of the uploaded or imported file, so that an unchanged file is not rendered again. */
+  sourceHash: text().notNull(),
   gridImage: bytea().notNull(),
   largeImage: bytea().notNull(),
   thumbhash: text().notNull(),
-  createdAt: timestamptz().notNull().defaultNow(),
 });
 
 export const titles = pgTable(
@@ -151,3 +162,18 @@ export const options = pgTable(
   },
   (table) => [unique('options_dilemma_id_slug_unique').on(table.dilemmaId, table.slug)],
 );
+
+export const titleRelations = relations(titles, ({ many, one }) => ({
+  tags: many(titleTags),
+  poster: one(posters, { fields: [titles.posterId], references: [posters.id] }),
+}));
+
+export const titleTagRelations = relations(titleTags, ({ one }) => ({
+  title: one(titles, { fields: [titleTags.titleId], references: [titles.id] }),
+}));
+
+export const dilemmaRelations = relations(dilemmas, ({ many }) => ({ options: many(options) }));
+
+export const optionRelations = relations(options, ({ one }) => ({
+  dilemma: one(dilemmas, { fields: [options.dilemmaId], references: [dilemmas.id] }),
+}));

@@ -1,8 +1,8 @@
 import { type BalanceResult, findOneSidedAxes, measureBalance } from './balance.js';
-import { checkCompleteness } from './check-completeness.js';
+import { checkCompleteness } from '../check-completeness.js';
 import { checkWriting } from './check-writing.js';
-import { type FileError, formatFileError } from './file-error.js';
-import type { CatalogFiles, TitleFile } from './read-catalog.js';
+import { combineErrors, type FileError, formatFileError } from '../file-error.js';
+import type { CatalogFiles, TitleFile } from '../read-catalog.js';
 
 interface CheckResult {
   isValid: boolean;
@@ -14,12 +14,11 @@ interface CheckResult {
 export function checkCatalog(catalog: CatalogFiles): CheckResult {
   const titles = selectPublishedContent(catalog.titles);
   const publishedCatalog = { ...catalog, titles };
-  const errors = [
-    ...catalog.formatErrors,
+  const errors = combineErrors(catalog.formatErrors, [
     ...checkCompleteness(catalog),
     ...checkWriting(publishedCatalog),
     ...titles.flatMap(checkAxisSigns),
-  ];
+  ]);
   const balance = measureBalance(
     titles.flatMap((title) => title.dilemmas),
     titles.flatMap((title) => title.tags),

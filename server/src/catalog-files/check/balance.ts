@@ -1,5 +1,5 @@
-import { AXES, type Axis, INTEGER_RANGES } from '../catalog/content.rules.js';
-import type { OptionEntry, TitleEntry } from './catalog-file.schemas.js';
+import { AXES, type Axis, INTEGER_RANGES } from '../../catalog/content.rules.js';
+import type { OptionEntry, TitleEntry } from '../catalog-file.schemas.js';
 
 type Option = Pick<OptionEntry, 'weights' | 'isCharacterChoice'>;
 type Tag = TitleEntry['tags'][number];

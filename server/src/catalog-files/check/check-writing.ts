@@ -1,8 +1,8 @@
-import type { DilemmaEntry } from './catalog-file.schemas.js';
-import { CONCEPTS_FILE, POSTERS_DIRECTORY } from './catalog-layout.js';
-import { checkTranslations, LANGUAGES } from './check-completeness.js';
-import type { FileError } from './file-error.js';
-import type { CatalogFiles, TitleFile } from './read-catalog.js';
+import type { DilemmaEntry } from '../catalog-file.schemas.js';
+import { CONCEPTS_FILE, POSTERS_DIRECTORY } from '../catalog-layout.js';
+import { checkTranslations, LANGUAGES } from '../check-completeness.js';
+import type { FileError } from '../file-error.js';
+import type { CatalogFiles, TitleFile } from '../read-catalog.js';
 
 interface CountLimit {
   min: number;
