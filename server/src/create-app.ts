@@ -15,6 +15,23 @@ const MAX_JSON_BYTES = 100 * 1024;
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
+/** Keeps private data out of a phone's HTTP cache. A cacheable route overrides the header. */
+function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  reply.header('cache-control', 'no-store');
+  done();
+}
+
+/** Many clients send a default Content-Type with every request; Fastify would expect a body. */
+function ignoreContentTypeWithoutBody(
+  { headers }: FastifyRequest,
+  _reply: FastifyReply,
+  done: () => void,
+): void {
+  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+  done();
+}
+
 export async function createApp(
   settings: Settings,
   logger: Logger,
@@ -32,9 +49,12 @@ export async function createApp(
       sendError(reply, new ApiError('validationFailed', 'The request URL is malformed.'));
     },
   });
-  adapter.getInstance().addHook('onResponse', logResponse);
+  const fastify = adapter.getInstance();
+  fastify.addHook('onRequest', disableCaching);
+  fastify.addHook('onRequest', ignoreContentTypeWithoutBody);
+  fastify.addHook('onResponse', logResponse);
   // With `bodyParser: false` below, only Fastify's JSON parser and multipart remain.
-  adapter.getInstance().removeContentTypeParser('text/plain');
+  fastify.removeContentTypeParser('text/plain');
 
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot(() => settings),

@@ -11,6 +11,8 @@ export const InjectDatabase = () => Inject(DATABASE);
 // both happen within the app's 5 s request timeout.
 const IDLE_TRANSACTION_TIMEOUT_MS = 3000;
 const STATEMENT_TIMEOUT_MS = 4500;
+/** Measured by the client, for a database host that accepts data and never responds. */
+const QUERY_TIMEOUT_MS = 5000;
 
 function connectRequestPool(settings: Settings): PooledDatabase {
   const logger = new Logger('Database');
@@ -19,7 +21,7 @@ function connectRequestPool(settings: Settings): PooledDatabase {
       connectionString: settings.DATABASE_URL,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
-      keepAlive: true,
+      query_timeout: QUERY_TIMEOUT_MS,
     },
     (error) => {
       logger.warn(error);

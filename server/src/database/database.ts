@@ -4,6 +4,7 @@ import type { ExtractTablesWithRelations } from 'drizzle-orm';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { isDatabaseUnavailable } from './database-errors.js';
 import * as schema from './schema/index.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
@@ -36,9 +37,14 @@ export function connectDatabase(
   database.transaction = async (callback, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(callback, config);
-    } finally {
+      const result = await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(callback, config);
       client.release();
+      return result;
+    } catch (error) {
+      // After a timeout the transaction may still be open, so the client must not be reused.
+      const shouldDestroy = isDatabaseUnavailable(error);
+      client.release(shouldDestroy);
+      throw error;
     }
   };
   return database;

@@ -1,9 +1,23 @@
 import { z } from 'zod';
 
-const commaSeparatedListSchema = z
-  .string()
-  .transform((text) => text.split(',').map((item) => item.trim()))
-  .default([]);
+function createListSchema(itemSchema: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(itemSchema));
+}
+
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// origin' })
+  .transform((url) => new URL(url).origin);
+
+const trustProxySchema = z.union(
+  [
+    z.stringbool({ truthy: ['true'], falsy: ['false'] }),
+    createListSchema(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+  ],
+  'must be true, false or a list of IP addresses and CIDR ranges',
+);
 
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
@@ -20,9 +34,8 @@ const settingsSchema = databaseSettingsSchema.extend({
     .toLowerCase()
     .pipe(z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']))
     .default('info'),
-  CORS_ORIGINS: commaSeparatedListSchema,
-  /** `true`, `false`, or the addresses and CIDR ranges of the reverse proxies. */
-  TRUST_PROXY: z.union([z.stringbool(), commaSeparatedListSchema]).default(false),
+  CORS_ORIGINS: createListSchema(originSchema).default([]),
+  TRUST_PROXY: trustProxySchema.default(false),
   SIGNUP_LIMIT_PER_HOUR: z.coerce.number().int().positive().default(120),
   REQUEST_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
 });
@@ -34,16 +47,17 @@ type Environment = Record<string, string | undefined>;
 export const SETTINGS = Symbol('SETTINGS');
 
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  // A blank variable counts as unset, as it does in a shell.
-  const entries = Object.entries(environment)
-    .map(([name, value]) => [name, value?.trim()])
-    .filter(([, value]) => value);
-  const result = schema.safeParse(Object.fromEntries(entries), {
-    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
-  });
+  // A blank variable counts as unset.
+  const variables = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(variables);
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `${name}: ${variables[name] ? message : 'is not set'}`;
+  });
   throw new Error(`Invalid environment variables. ${problems.join('; ')}`);
 }
 

@@ -48,7 +48,7 @@ export async function startInstance(environment: Record<string, string>) {
     };
   }
 
-  return { app, logLines, createClient, publicClient: createClient() };
+  return { app, environment, logLines, createClient, publicClient: createClient() };
 }
 
 /** Starts a server on a new database. The caller must call `close`. */
@@ -87,4 +87,14 @@ export function useTestServer(getEnvironment = (): Record<string, string> => ({}
   });
   afterAll(() => server.close?.());
   return server;
+}
+
+/** A second instance with the database and settings of `server`, as a backup server has. */
+export function useSecondInstance(server: TestServer) {
+  const instance = {} as Awaited<ReturnType<typeof startInstance>>;
+  beforeAll(async () => {
+    Object.assign(instance, await startInstance(server.environment));
+  });
+  afterAll(() => instance.app?.close());
+  return instance;
 }
