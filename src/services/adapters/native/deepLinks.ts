@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+import type { DeepLinks } from '../types';
+
+export const deepLinks: DeepLinks = {
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
