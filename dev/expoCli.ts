@@ -3,8 +3,12 @@ import { PROJECT_DIRECTORY, runCommand, type EnvironmentVariables } from './proc
 
 const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-/** The project uses no Expo service, so the CLI has no reason to reach the network. */
-const OFFLINE_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** The project uses no Expo service. Headless mode also skips the download of the DevTools app. */
+const OFFLINE_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 export const PREVIEW_PAGE_DIRECTORY = 'dev/public';
 

@@ -2,7 +2,6 @@ import { execFile, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
-import { promisify } from 'node:util';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 
@@ -11,18 +10,23 @@ const POLL_INTERVAL_MS = 100;
 
 export type EnvironmentVariables = Record<string, string>;
 
-/** Resolves with the standard output. The error of a failed command includes its standard error. */
-export async function runCommand(
+/** Resolves with the standard output. The error of a failed command includes both its outputs. */
+export function runCommand(
   command: string,
   commandArguments: string[],
   variables: EnvironmentVariables = {},
 ): Promise<string> {
-  const { stdout } = await promisify(execFile)(command, commandArguments, {
+  const options = {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...variables },
     maxBuffer: Infinity,
+  };
+  return new Promise((resolve, reject) => {
+    execFile(command, commandArguments, options, (error, stdout) => {
+      if (error) reject(new Error(`${error.message}${stdout}`));
+      else resolve(stdout);
+    });
   });
-  return stdout;
 }
 
 function isRunning(child: ChildProcess): boolean {

@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#0F0E0D</color>
+</resources>

@@ -1,0 +1,4 @@
+import { PROJECT_DIRECTORY, runMain } from '../dev/processes';
+import { generateNativeProjects } from './native/prebuild';
+
+runMain(() => generateNativeProjects(PROJECT_DIRECTORY));
