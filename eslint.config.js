@@ -125,5 +125,7 @@ module.exports = defineConfig([
     extends: [jestPlugin.configs['flat/recommended']],
     rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }] },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+  { files: ['e2e/support/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   { files: PLAYWRIGHT_FILES, extends: [playwrightPlugin.configs['flat/recommended']] },
 ]);

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { createServer as createHttpServer, type RequestListener } from 'node:http';
 import { createServer, type Server } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -27,4 +28,16 @@ export async function findFreePort(port?: number, host?: string): Promise<number
 
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;
+}
+
+/** Listens on a free loopback port. */
+export async function startHttpServer(listener: RequestListener) {
+  const server = createHttpServer(listener);
+  return {
+    url: getLoopbackUrl(await listenOnPort(server)),
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
 }

@@ -46,25 +46,32 @@ function sampleDistribution<Value>(distribution: Distribution<Value>, seed: stri
   throw new Error(`The distribution for seed "${seed}" has no positive weight`);
 }
 
-function planVotes({ key, optionIds }: DilemmaRow) {
-  const optionDistribution: Distribution<string> = optionIds.map((optionId, index) => [
-    optionId,
-    0.3 + getSeededRandom(`${key}/option/${index}`),
-  ]);
+function getVoteCount({ key }: DilemmaRow): number {
   // Squaring leaves about a third of the dilemmas under the 50-vote threshold.
-  const voteCount = FIXED_VOTE_COUNTS[key] ?? Math.floor(getSeededRandom(key) ** 2 * 450);
-  return { key, optionDistribution, voteCount };
+  return FIXED_VOTE_COUNTS[key] ?? Math.floor(getSeededRandom(key) ** 2 * 450);
 }
 
-function generateVoters(dilemmas: DilemmaRow[]): Voter[] {
-  const votePlans = dilemmas.map(planVotes);
-  return Array.from({ length: VOTER_COUNT }, (_, index) => ({
-    ageBand: sampleDistribution(AGE_BANDS, `ageBand/${index}`),
-    country: sampleDistribution(COUNTRIES, `country/${index}`),
-    optionIds: votePlans
-      .filter((plan) => index < plan.voteCount)
-      .map((plan) => sampleDistribution(plan.optionDistribution, `${plan.key}/voter/${index}`)),
-  }));
+/** Each group has its own preferences, so that the age and country breakdowns differ. */
+function getOptionDistribution(
+  dilemma: DilemmaRow,
+  groups: (string | null)[],
+): Distribution<string> {
+  return dilemma.optionIds.map((optionId, index) => {
+    const seeds = groups.map((group) => `${dilemma.key}/${index}/${String(group)}`);
+    return [optionId, seeds.reduce((weight, seed) => weight * (0.6 + getSeededRandom(seed)), 1)];
+  });
+}
+
+function generateVoter(index: number, dilemmas: DilemmaRow[]): Voter {
+  const ageBand = sampleDistribution(AGE_BANDS, `ageBand/${index}`);
+  const country = sampleDistribution(COUNTRIES, `country/${index}`);
+  const optionIds = dilemmas
+    .filter((dilemma) => index < getVoteCount(dilemma))
+    .map((dilemma) => {
+      const distribution = getOptionDistribution(dilemma, ['all', ageBand, country]);
+      return sampleDistribution(distribution, `${dilemma.key}/voter/${index}`);
+    });
+  return { ageBand, country, optionIds };
 }
 
 /** Imports the starter catalog, and adds the demo voters if the database has no votes. */
@@ -83,5 +90,6 @@ export async function addDemoData(databaseUrl: string): Promise<void> {
      join options on options.dilemma_id = dilemmas.id
      where dilemmas.status = 'published' group by 1`,
   );
-  await insertVoters(databaseUrl, generateVoters(dilemmas));
+  const voters = Array.from({ length: VOTER_COUNT }, (_, index) => generateVoter(index, dilemmas));
+  await insertVoters(databaseUrl, voters);
 }
