@@ -2,10 +2,13 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { Platform } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
+
+export const SHARE_ICON = Platform.OS === 'android' ? 'share-variant-outline' : 'export-variant';
 
 interface IconProps {
   name: IconName;

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.xxl,
   },
   footer: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.md,
   },

@@ -15,17 +15,19 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** Called by the close button, the scrim, Android back and the VoiceOver escape gesture. */
   onClose: () => void;
-  /** Pass false when `children` is a virtualized list; the sheet then fills the screen. */
+  /** Pass false when `children` is a virtualized list. */
   isScrollable?: boolean;
+  /** Keeps the sheet's controls in place while the height of its content changes. */
+  isFullHeight?: boolean;
 }
 
 /** A modal bottom sheet, shown for as long as it is mounted. */
-export function Sheet({ title, onClose, isScrollable = true, children }: SheetProps) {
+export function Sheet({ title, onClose, isScrollable = true, isFullHeight, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const progress = useAnimatedNumber(1, durationsMs.medium);
+  const progress = useAnimatedNumber(1, { durationMs: durationsMs.medium });
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
@@ -48,7 +50,7 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            !isScrollable && styles.fullHeight,
+            isFullHeight && styles.fullHeight,
             { paddingBottom: insets.bottom },
             slideStyle,
           ]}

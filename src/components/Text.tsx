@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '../theme';
@@ -10,11 +11,24 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2;
 /** Headings stop growing at this size, so that a long word still fits on one line. */
-const MAX_SCALED_FONT_SIZE = 40;
+const MAX_SCALED_FONT_SIZE = 38;
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+/** The largest multiplier that the system text size may apply. A fixed-size image sets it to 1. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  maxFontSizeMultiplier,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
-  const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+  const maxScale = Math.min(
+    useContext(MaxFontScaleContext),
+    maxFontSizeMultiplier ?? MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+  );
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}

@@ -3,15 +3,20 @@ import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-nati
 
 import { durationsMs } from '../theme';
 
+interface AnimationOptions {
+  initialValue?: number;
+  durationMs?: number;
+}
+
 /**
- * Animates from 0 to `target` on mount, and on to each later `target`. Under Reduce Motion,
- * Reanimated jumps straight to the target.
+ * Animates from `initialValue` to `target` on mount, and on to each later `target`. Under Reduce
+ * Motion, Reanimated jumps straight to the target.
  */
 export function useAnimatedNumber(
   target: number,
-  durationMs: number = durationsMs.long,
+  { initialValue = 0, durationMs = durationsMs.long }: AnimationOptions = {},
 ): SharedValue<number> {
-  const value = useSharedValue(0);
+  const value = useSharedValue(initialValue);
   useEffect(() => {
     value.set(withTiming(target, { duration: durationMs, easing: Easing.out(Easing.cubic) }));
   }, [value, target, durationMs]);

@@ -38,8 +38,13 @@ export interface AxisDelta {
   change: number | null;
 }
 
+/** Returns the sum of weights that scores 100. */
+export function getMaxWeightSum(answerCount: number): number {
+  return MAX_WEIGHT * Math.max(answerCount, MIN_DIVISOR_ANSWER_COUNT);
+}
+
 function createProfile(weightSums: AxisValues, answerCount: number): Profile {
-  const divisor = MAX_WEIGHT * Math.max(answerCount, MIN_DIVISOR_ANSWER_COUNT);
+  const divisor = getMaxWeightSum(answerCount);
   const scores = mapAxes((axis) =>
     Math.max(-MAX_SCORE, Math.min(MAX_SCORE, (MAX_SCORE * weightSums[axis]) / divisor)),
   );

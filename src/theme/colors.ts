@@ -46,3 +46,15 @@ export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return color + alpha.toString(16).padStart(2, '0');
 }
+
+/** Combines #RRGGBB `colors` with the "screen" blend mode, which react-native-svg lacks. */
+export function blendColors(...colors: string[]): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const inverse = colors.reduce(
+      (product, color) => product * (1 - parseInt(color.slice(offset, offset + 2), 16) / 255),
+      1,
+    );
+    return Math.round(255 * (1 - inverse));
+  });
+  return `rgb(${channels.join(', ')})`;
+}

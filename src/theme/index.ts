@@ -1,4 +1,4 @@
-export { applyOpacity, SCRIM_COLOR, type ColorName } from './colors';
+export { applyOpacity, blendColors, darkColors, SCRIM_COLOR, type ColorName } from './colors';
 export { durationsMs, radii, sizes, spacing } from './metrics';
 export { createThemedStyles, ThemeProvider, useTheme, type ColorScheme } from './ThemeProvider';
 export { fonts, typography, type TextVariant } from './typography';

@@ -1,0 +1,55 @@
+import { useLayoutEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { PosterBaseUrlContext } from './components/poster/Poster';
+import { Screen } from './components/Screen';
+import { ToastHost } from './components/Toast';
+import { createI18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { StorageFailureToast } from './screens/shared/StorageFailureToast';
+import { StartupFailureScreen } from './screens/StartupFailure/StartupFailureScreen';
+import {
+  selectApiBaseUrl,
+  selectBootStatus,
+  selectLocale,
+  selectThemePreference,
+  useAppSelector,
+} from './store';
+import { ThemeProvider } from './theme';
+
+const CONTENT_BY_BOOT_STATUS = {
+  idle: <Screen />,
+  loading: <Screen />,
+  failed: <StartupFailureScreen />,
+  ready: <RootNavigator />,
+};
+
+/** Passes the language, the theme and the API endpoint from the store to the components. */
+export function AppShell() {
+  const bootStatus = useAppSelector(selectBootStatus);
+  const apiBaseUrl = useAppSelector(selectApiBaseUrl);
+
+  const locale = useAppSelector(selectLocale);
+  const [i18n] = useState(() => createI18n(locale));
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(locale);
+  }, [i18n, locale]);
+
+  const themePreference = useAppSelector(selectThemePreference);
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider scheme={scheme}>
+        <PosterBaseUrlContext value={apiBaseUrl}>
+          <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+          {CONTENT_BY_BOOT_STATUS[bootStatus]}
+          <ToastHost />
+          <StorageFailureToast />
+        </PosterBaseUrlContext>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Icon } from '../Icon';
+import { Poster, type PosterSource } from './Poster';
+
+interface PosterRowProps extends PropsWithChildren {
+  title: PosterSource;
+  posterWidth?: number;
+  /** Replaces the trailing chevron. */
+  accessory?: ReactNode;
+}
+
+/** The layout of a list row: a small poster, lines of text and a trailing accessory. */
+export function PosterRow({ title, posterWidth = 44, accessory, children }: PosterRowProps) {
+  return (
+    <View style={styles.row}>
+      <Poster title={title} width={posterWidth} />
+      <View style={styles.text}>{children}</View>
+      {accessory ?? <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 1 },
+});

@@ -1,0 +1,86 @@
+import type { profile as english } from '../en/profile';
+import type { RussianMessages } from '../types';
+
+export const profile: RussianMessages<typeof english> = {
+  empty: 'Ответьте на дилемму, и здесь появится ваш профиль.',
+  answerCount_one: 'По {{count, number}} ответу',
+  answerCount_few: 'По {{count, number}} ответам',
+  answerCount_many: 'По {{count, number}} ответам',
+  answerCount_other: 'По {{count, number}} ответам',
+  earlyReading: 'Первый набросок',
+  forming: 'Идут пробы',
+  answersToUnlock_one: 'Ещё {{count}} ответ, и вы узнаете своё амплуа.',
+  answersToUnlock_few: 'Ещё {{count}} ответа, и вы узнаете своё амплуа.',
+  answersToUnlock_many: 'Ещё {{count}} ответов, и вы узнаете своё амплуа.',
+  answersToUnlock_other: 'Ещё {{count}} ответа, и вы узнаете своё амплуа.',
+  archetypes: {
+    guardian: 'Хранитель',
+    reformer: 'Реформатор',
+    romantic: 'Романтик',
+    rebel: 'Бунтарь',
+    diplomat: 'Дипломат',
+    captain: 'Капитан',
+    ally: 'Союзник',
+    detective: 'Детектив',
+    narrator: 'Рассказчик',
+  },
+  summaries: {
+    none: 'Вы видите правоту каждой стороны и всякий раз решаете заново.',
+    single: 'Вы {{last}}.',
+    several: 'Вы {{others}} и {{last}}.',
+  },
+  leanings: {
+    pragmatism: 'ищете то, что сработает',
+    idealism: 'держитесь своих принципов',
+    individual: 'ставите человека на первое место',
+    collective: 'думаете об общем благе',
+    truth: 'не боитесь горькой правды',
+    mercy: 'скорее пощадите, чем осудите',
+  },
+  axisScore: '{{negative}} — {{positive}}: {{score}}',
+  axisHint: 'Нажмите на шкалу, чтобы увидеть, из чего она сложилась.',
+  characterMatches_one: 'Вы поступили как герой в {{matchCount}} из {{count}} сцены.',
+  characterMatches_few: 'Вы поступили как герой в {{matchCount}} из {{count}} сцен.',
+  characterMatches_many: 'Вы поступили как герой в {{matchCount}} из {{count}} сцен.',
+  characterMatches_other: 'Вы поступили как герой в {{matchCount}} из {{count}} сцен.',
+  history: {
+    title: 'Как вы менялись',
+    axisLabel: 'Шкала',
+    summary_one:
+      'История шкалы «{{negative}} — {{positive}}»: {{count}} ответ, от {{firstScore}} ({{firstDate}}) до {{lastScore}} ({{lastDate}}).',
+    summary_few:
+      'История шкалы «{{negative}} — {{positive}}»: {{count}} ответа, от {{firstScore}} ({{firstDate}}) до {{lastScore}} ({{lastDate}}).',
+    summary_many:
+      'История шкалы «{{negative}} — {{positive}}»: {{count}} ответов, от {{firstScore}} ({{firstDate}}) до {{lastScore}} ({{lastDate}}).',
+    summary_other:
+      'История шкалы «{{negative}} — {{positive}}»: {{count}} ответа, от {{firstScore}} ({{firstDate}}) до {{lastScore}} ({{lastDate}}).',
+  },
+  challenges: {
+    title: 'Фильмы-вызовы',
+    locked: 'Откроются после {{threshold}} ответов.',
+    balanced: 'Ваш профиль в равновесии: спорить пока не с чем.',
+    exhausted: 'Фильмов, которые поспорили бы с вами, не осталось. Новые появятся здесь.',
+    loadFailed: 'Не удалось загрузить подборку.',
+    reasons: {
+      towardPragmatism: 'Склоняет к прагматизму',
+      towardIdealism: 'Склоняет к идеализму',
+      towardIndividual: 'Склоняет на сторону личности',
+      towardCollective: 'Склоняет на сторону коллектива',
+      towardTruth: 'Склоняет к правде',
+      towardMercy: 'Склоняет к милосердию',
+    },
+  },
+  share: {
+    title: 'Поделиться профилем',
+    intro: 'Моё амплуа',
+    introForming: 'Мой профиль',
+    choiceCount_one: '{{count, number}} решение',
+    choiceCount_few: '{{count, number}} решения',
+    choiceCount_many: '{{count, number}} решений',
+    choiceCount_other: '{{count, number}} решения',
+    titleCount_one: '{{count, number}} история',
+    titleCount_few: '{{count, number}} истории',
+    titleCount_many: '{{count, number}} историй',
+    titleCount_other: '{{count, number}} истории',
+  },
+};

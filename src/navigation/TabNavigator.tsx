@@ -1,0 +1,71 @@
+import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen, ScreenContainer } from 'react-native-screens';
+
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const INACTIVE = 0;
+const ACTIVE = 2;
+
+/** Bottom tabs inside the stack. A tab mounts on its first visit and then keeps its state. */
+function TabNavigator({ children }: { children: ReactNode }) {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
+    children,
+  });
+  const [visitedIndexes, setVisitedIndexes] = useState([state.index]);
+  if (!visitedIndexes.includes(state.index)) {
+    setVisitedIndexes([...visitedIndexes, state.index]);
+  }
+
+  // The tab bar consumes the bottom inset.
+  const insets = useSafeAreaInsets();
+  const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+
+  function selectTab(name: keyof TabParamList) {
+    // useScrollToTop listens for this event.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find((route) => route.name === name)?.key,
+    });
+    navigation.navigate(name);
+  }
+
+  return (
+    <NavigationContent>
+      <View style={styles.fill}>
+        <SafeAreaInsetsContext value={screenInsets}>
+          <ScreenContainer enabled hasTwoStates style={styles.fill}>
+            {state.routes.map(
+              ({ key }, index) =>
+                visitedIndexes.includes(index) && (
+                  <Screen
+                    key={key}
+                    enabled
+                    activityState={index === state.index ? ACTIVE : INACTIVE}
+                    aria-hidden={index !== state.index}
+                    style={StyleSheet.absoluteFill}
+                  >
+                    {descriptors[key]?.render()}
+                  </Screen>
+                ),
+            )}
+          </ScreenContainer>
+        </SafeAreaInsetsContext>
+        <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
+      </View>
+    </NavigationContent>
+  );
+}
+
+interface TypedTabNavigator {
+  Navigator: typeof TabNavigator;
+  Screen: ComponentType<{ name: keyof TabParamList; component: ComponentType }>;
+}
+
+// createNavigatorFactory is declared to return `any`.
+export const Tab = createNavigatorFactory(TabNavigator)() as TypedTabNavigator;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

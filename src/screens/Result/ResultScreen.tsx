@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ContentText } from '../../components/ContentText';
+import { DiscussionCard } from '../../components/dilemma/DiscussionCard';
+import { Overline } from '../../components/Overline';
+import { DeltaChips } from '../../components/profile/DeltaChips';
+import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { Dilemma, DilemmaOption, Title } from '../../domain/catalog';
+import { listOptionDirections } from '../../domain/optionDirections';
+import type { AxisDelta } from '../../domain/profile';
+import { useLocalizeField } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import {
+  selectChosenOption,
+  selectDilemma,
+  selectTitle,
+  selectVote,
+  useAppSelector,
+} from '../../store';
+import { spacing } from '../../theme';
+import { ScreenHeader } from '../shared/ScreenHeader';
+import { StatsPanel } from '../shared/StatsPanel';
+import { UnavailableScreen } from '../shared/UnavailableScreen';
+import { useDilemmaHeading } from '../shared/useDilemmaHeading';
+import { useShareLinkAction } from '../shared/useShareLinkAction';
+import { OutcomeCard } from './OutcomeCard';
+import { ResultActions } from './ResultActions';
+
+export function ResultScreen({ route }: ScreenProps<'Result'>) {
+  const { dilemmaId, deltas } = route.params;
+  const { t } = useTranslation();
+  const dilemma = useAppSelector((state) => selectDilemma(state, dilemmaId));
+  const title = useAppSelector((state) => dilemma && selectTitle(state, dilemma.titleId));
+  const option = useAppSelector((state) => selectChosenOption(state, dilemmaId));
+  if (!dilemma || !title || !option) {
+    return <UnavailableScreen heading={t('result.unavailable')} isRetired />;
+  }
+  return (
+    <ResultContent
+      dilemma={dilemma}
+      title={title}
+      option={option}
+      deltas={deltas ?? listOptionDirections(option)}
+    />
+  );
+}
+
+interface ResultContentProps {
+  dilemma: Dilemma;
+  title: Title;
+  option: DilemmaOption;
+  deltas: AxisDelta[];
+}
+
+function ResultContent({ dilemma, title, option, deltas }: ResultContentProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const localizeField = useLocalizeField();
+  const heading = useDilemmaHeading(dilemma);
+  const shareAction = useShareLinkAction(title, { kind: 'dilemma', id: dilemma.id });
+  const isRejected = useAppSelector(
+    (state) => selectVote(state, dilemma.id)?.syncState === 'failed',
+  );
+  const directions = deltas.map(({ pole }) => t(`common.towardPole.${pole}`));
+  useAnnouncement(`${t('result.saved')} ${directions.join(', ')}`);
+  return (
+    <Screen
+      header={<ScreenHeader title={heading.text} action={shareAction} />}
+      footer={<ResultActions dilemmaId={dilemma.id} title={title} />}
+    >
+      {isRejected && (
+        <Banner
+          icon="alert-circle-outline"
+          iconColor="error"
+          message={t('result.rejected')}
+          action={{
+            label: t('result.review'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Settings' }),
+          }}
+        />
+      )}
+      <View style={styles.choice}>
+        <Overline label={t('result.yourChoice')} />
+        <ContentText value={localizeField(option, 'text')} variant="headline" />
+        <DeltaChips deltas={deltas} />
+      </View>
+      <Card>
+        <StatsPanel dilemma={dilemma} chosenOptionId={option.id} />
+      </Card>
+      <OutcomeCard dilemma={dilemma} chosenOptionId={option.id} />
+      <DiscussionCard dilemma={dilemma} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { gap: 10, marginBottom: spacing.xs } });
