@@ -6,11 +6,13 @@ import type { Poster } from './posters.repository.js';
 
 export const MAX_POSTER_BYTES = 10 * 1024 * 1024;
 const MAX_POSTER_PIXELS = 50_000_000;
-const LARGE_SIZE = { width: 900, height: 1350 };
+const LARGE_SIZE = { width: 600, height: 900 };
 const GRID_SIZE = { width: 330, height: 495 };
 const THUMBHASH_SIZE = { width: 64, height: 96 };
-const WEBP_OPTIONS = { quality: 80, smartSubsample: true };
-/** Above the size of pure noise encoded at `LARGE_SIZE` with `WEBP_OPTIONS`. */
+/** Effort 2 encodes twice as fast as the default, for 4% more bytes. */
+const LARGE_WEBP_OPTIONS = { quality: 88, effort: 2 };
+const GRID_WEBP_OPTIONS = { quality: 82 };
+/** Above the size of pure noise encoded as a large image. */
 const MAX_LARGE_IMAGE_BYTES = 1024 * 1024;
 
 // Each image is processed once, so libvips' operation cache would only retain memory.
@@ -62,7 +64,7 @@ async function renderLargeImage(source: Buffer): Promise<Buffer> {
   return sharp(source, { autoOrient: true, failOn: 'error' })
     .resize({ ...LARGE_SIZE, fit: 'cover' })
     .flatten({ background: 'white' })
-    .webp(WEBP_OPTIONS)
+    .webp(LARGE_WEBP_OPTIONS)
     .toBuffer();
 }
 
@@ -81,7 +83,7 @@ function isLargeImage(bytes: Buffer, metadata: Metadata): boolean {
 }
 
 function renderGridImage(largeImage: Buffer): Promise<Buffer> {
-  return sharp(largeImage).resize(GRID_SIZE).webp(WEBP_OPTIONS).toBuffer();
+  return sharp(largeImage).resize(GRID_SIZE).webp(GRID_WEBP_OPTIONS).toBuffer();
 }
 
 async function calculateThumbhash(largeImage: Buffer): Promise<string> {
