@@ -1,7 +1,7 @@
 import { FailureError, toFailure } from '../../domain/failure';
 import type { TokenStore } from '../auth/tokenStore';
 import type { ApiRequest, Transport } from './transport';
-import type { Tokens } from './types';
+import type { Schemas } from './types';
 
 interface ApiClientOptions {
   transport: Transport;
@@ -27,7 +27,7 @@ export function createApiClient({ transport, tokens, onSessionExpired }: ApiClie
     // The account can be replaced during the request; the result must not affect the new one.
     const isCurrentAccount = () => tokens.getRefreshToken() === refreshToken;
     try {
-      const { accessToken } = await transport.sendRequest<Pick<Tokens, 'accessToken'>>({
+      const { accessToken } = await transport.sendRequest<Schemas['AccessToken']>({
         method: 'POST',
         url: '/auth/refresh',
         data: { refreshToken },

@@ -43,13 +43,20 @@ export function createAccountService(options: AccountServiceOptions) {
       await remoteAccount.ensureAccount();
       // The server writes the message in the account's locale.
       if (!remoteAccount.isLocaleSynced()) await remoteAccount.uploadLocale();
-      await api.requestEmailCode(normalizeEmail(email));
+      await api.requestEmailCode({ email: normalizeEmail(email) });
     });
   }
 
+  /** A failure is ignored: the caller discards the only copy of `refreshToken` either way. */
+  async function revokeToken(refreshToken: string | null) {
+    if (refreshToken) await api.revokeRefreshToken({ refreshToken }).catch(() => undefined);
+  }
+
   async function linkEmail(email: string, code: string) {
+    const previousToken = tokens.getRefreshToken();
     try {
-      await tokens.saveTokens(await api.verifyEmailCode(email, code));
+      await tokens.saveTokens(await api.verifyEmailCode({ email, code }));
+      await revokeToken(previousToken);
     } catch (error) {
       // A code works once. After a lost response, the old refresh token opens the linked account.
       const me = await api.getMe().catch(() => null);
@@ -64,31 +71,39 @@ export function createAccountService(options: AccountServiceOptions) {
   async function verifyEmailCode(email: string, code: string) {
     // Demographics sent after a merge would replace those of the existing account.
     await outbox.uploadPendingItems();
-    await runExclusive(() => linkEmail(normalizeEmail(email), code.replace(/\s/g, '')));
+    await runExclusive(() => linkEmail(normalizeEmail(email), code));
     // The sign-in has succeeded; the outbox reports and retries a failed download.
     await outbox.refreshAccount().catch(() => undefined);
   }
 
-  function signOut() {
-    return runExclusive(async () => {
-      const refreshToken = tokens.getRefreshToken();
-      if (refreshToken === null || session.state.getValue().user?.isAnonymous !== false) {
+  /** The outbox performs the removal, so that a failed or interrupted one is retried. */
+  function scheduleClear() {
+    return session.updateSession(() => ({ isClearPending: true }));
+  }
+
+  async function signOut() {
+    await runExclusive(async () => {
+      if (session.state.getValue().user?.isAnonymous !== false) {
         throw new Error('signOut requires an account that is linked to an e-mail address');
       }
-      await session.updateSession(() => ({ isClearPending: true }));
-      // Sign-out works offline: the only copy of an unrevoked token is removed below.
-      await api.revokeRefreshToken(refreshToken).catch(() => undefined);
-      await localAccount.clearAccount();
+      await scheduleClear();
+      await revokeToken(tokens.getRefreshToken());
     });
+    await outbox.flush();
   }
 
   async function deleteAccount() {
-    await runExclusive(async () => {
+    await runExclusive(() => {
       // No account was created, so the server holds nothing.
-      if (tokens.getRefreshToken() === null) return localAccount.clearAccount();
+      if (tokens.getRefreshToken() === null) return scheduleClear();
       transport.assertOnline();
-      await session.updateSession(() => ({ isDeletionPending: true }));
+      return session.updateSession(() => ({ isDeletionPending: true }));
     });
+    await outbox.flush();
+  }
+
+  async function discardLocalData() {
+    await runExclusive(scheduleClear);
     await outbox.flush();
   }
 
@@ -110,6 +125,6 @@ export function createAccountService(options: AccountServiceOptions) {
     signOut,
     deleteAccount,
     keepLocalData,
-    discardLocalData: () => runExclusive(localAccount.clearAccount),
+    discardLocalData,
   };
 }

@@ -25,7 +25,7 @@ export function createRemoteAccount(options: RemoteAccountOptions) {
 
   async function ensureAccount() {
     if (tokens.getRefreshToken() !== null) return;
-    await tokens.saveTokens(await api.createAnonymousAccount(locale.getValue()));
+    await tokens.saveTokens(await api.createAnonymousAccount({ locale: locale.getValue() }));
   }
 
   async function downloadAccount() {
@@ -41,7 +41,7 @@ export function createRemoteAccount(options: RemoteAccountOptions) {
 
   async function uploadLocale() {
     const sentLocale = locale.getValue();
-    await api.putLocale(sentLocale);
+    await api.putLocale({ locale: sentLocale });
     await session.updateSession(({ user }) => ({ user: user && { ...user, locale: sentLocale } }));
   }
 

@@ -1,5 +1,5 @@
 import type { SecureStorage } from '../adapters/types';
-import type { Tokens } from '../api/types';
+import type { Schemas } from '../api/types';
 import { throwStorageFailure } from '../storage/documentStorage';
 
 export type TokenStore = ReturnType<typeof createTokenStore>;
@@ -23,7 +23,7 @@ export function createTokenStore(secureStorage: SecureStorage) {
     },
 
     /** The tokens are used only once stored, so no vote reaches an account that a restart loses. */
-    async saveTokens(tokens: Tokens) {
+    async saveTokens(tokens: Schemas['Tokens']) {
       await secureStorage.setSecret(tokens.refreshToken).catch(throwStorageFailure);
       ({ refreshToken, accessToken } = tokens);
     },

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 import type { Catalog, Concept, Dilemma, Title } from '../../domain/catalog';
-import type { CatalogPage } from '../api/types';
+import type { Schemas } from '../api/types';
 import { createChunkedCollection, type ItemChanges } from '../storage/chunkedCollection';
 import type { DocumentStorage } from '../storage/documentStorage';
 import { checkpointSchema, conceptSchema, dilemmaSchema, titleSchema } from './catalogSchemas';
@@ -76,7 +76,7 @@ export function createCatalogRepository(storage: DocumentStorage) {
   }
 
   /** The checkpoint is written last: after a crash, the same page is requested and stored again. */
-  async function storePage(page: CatalogPage) {
+  async function storePage(page: Schemas['CatalogPage']) {
     // The stored cursor must not outlive the damaged chunk that this page may overwrite.
     if (page.isFullSync) await storage.writeDocument(checkpointDocument, INITIAL_CHECKPOINT);
 

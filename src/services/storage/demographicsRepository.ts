@@ -1,12 +1,12 @@
 import type { Demographics } from '../../domain/demographics';
 import { createChangeTimestamp, PENDING_STATUS } from '../../domain/sync';
-import type { Me } from '../api/types';
+import type { Schemas } from '../api/types';
 import type { Session, SessionRepository } from './sessionRepository';
 
 export type DemographicsRepository = ReturnType<typeof createDemographicsRepository>;
 
 /** Returns the session fields that mirror the server's account. */
-export function toSessionFields(me: Me): Pick<Session, 'user' | 'serverDemographics'> {
+export function toSessionFields(me: Schemas['Me']): Pick<Session, 'user' | 'serverDemographics'> {
   const { id, isAnonymous, isCurator, email, locale, ageBand, country } = me;
   return {
     user: { id, isAnonymous, isCurator, email, locale },
@@ -30,7 +30,7 @@ export function createDemographicsRepository({ updateSession }: SessionRepositor
   }
 
   /** A change made after `sentChangedAt`, during the request, stays pending. */
-  function completeUpload(sentChangedAt: string, me: Me) {
+  function completeUpload(sentChangedAt: string, me: Schemas['Me']) {
     return updateSession(({ demographicsChange: change }) => ({
       ...toSessionFields(me),
       demographicsChange: change?.changedAt === sentChangedAt ? null : change,
