@@ -36,7 +36,7 @@ dilemmas:
       - slug: stay-and-train
         text:
           en: Stay and finish, as I promised. Whole worlds depend on there being one trained Jedi.
-          ru: Сдержу слово и останусь. Целым мирам нужен хотя бы один обученный джедай.
+          ru: Сдержу слово и доучусь. Без настоящего джедая целые миры останутся беззащитными.
         weights: { pragIdeal: 1, indColl: 2, truthMercy: 0 }
       - slug: send-others
         text:
