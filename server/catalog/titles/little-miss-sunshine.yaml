@@ -20,12 +20,12 @@ dilemmas:
     concept: sunk-cost
     setup:
       en: >-
-        Your father has died in a motel, partway to your daughter's pageant. He coached her himself
-        and wanted nothing more than to see her compete. The hospital says that you may not leave
-        the body there or take it across the state line without a permit. The forms will take hours,
-        and registration closes at three. You have already driven seven hundred miles.
+        Your father has died on the way to your daughter's pageant. He coached her himself and
+        wanted nothing more than to see her compete. The hospital says that you may not leave the
+        body there or take it across the state line without a permit. The forms will take hours, and
+        registration closes at three. You have already driven seven hundred miles.
       ru: >-
-        По дороге на конкурс вашей дочери в мотеле умер ваш отец. Он сам ставил ей номер и больше
+        Вы везёте дочь на конкурс, и в пути умирает ваш отец. Он сам ставил внучке номер и больше
         всего хотел, чтобы она выступила. В больнице объясняют: оставить тело нельзя, везти в другой
         штат без разрешения тоже. На бумаги уйдут часы, а регистрация закроется в три. Позади уже
         больше тысячи километров.
@@ -33,11 +33,11 @@ dilemmas:
       - slug: do-it-properly
         text:
           en: >-
-            Call off the trip and keep the family together. A father gets a proper farewell,
-            whatever we miss.
+            Keep us all here and do the forms. The dead must be treated with dignity, and no
+            deadline changes that.
           ru: >-
-            Отменю поездку: сейчас семья должна быть вместе. Отца провожают как положено, что бы ни
-            сорвалось.
+            Мы все останемся и оформим бумаги. С умершим надо обойтись достойно, и никакая спешка
+            этого не отменяет.
         weights: { pragIdeal: 2, indColl: 1, truthMercy: 0 }
       - slug: through-the-window
         text:
@@ -49,9 +49,10 @@ dilemmas:
       - slug: send-olive-ahead
         text:
           en: >-
-            Stay behind alone and send the others on. Olive's one big day comes before our grieving
-            together.
-          ru: Останусь, а остальных отправлю дальше. Главный день Олив важнее, чем наш общий траур.
+            Stay behind and send the others on, shaken, in a failing van. This day belongs to Olive.
+          ru: >-
+            Останусь, а убитых горем родных отправлю дальше на неисправном фургоне. Этот день
+            принадлежит Олив.
         weights: { pragIdeal: 0, indColl: -2, truthMercy: 0 }
     outcome:
       en: The family passes Grandpa out through a window, loads him into the van and drives on.
@@ -72,8 +73,8 @@ dilemmas:
         Minutes before her turn, your husband and your son both beg you to pull her out, because the
         audience is going to laugh. She has rehearsed every day, and she is already in costume.
       ru: >-
-        Остальные участницы — маленькие профессионалки в блёстках и лаке. Вашей Олив семь лет, у неё
-        круглый живот и огромные очки, и она не догадывается, что ей здесь не место. Перед самым
+        Остальные участницы — маленькие профессионалки в блёстках и лаке. Ваша семилетняя Олив,
+        пухленькая и в огромных очках, даже не догадывается, как выглядит рядом с ними. Перед самым
         выходом муж и сын умоляют снять её с конкурса: зал будет смеяться. Она репетировала каждый
         день и уже надела костюм.
     options:

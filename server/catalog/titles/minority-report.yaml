@@ -26,9 +26,9 @@ dilemmas:
         the police at the door, you could take her with you. Without her the system goes blind.
       ru: >-
         Благодаря трём провидцам в Вашингтоне шесть лет не было убийств. Теперь они утверждают, что
-        вы убьёте незнакомца. Вы узнали, что Агата порой видит другое будущее, но её особое мнение
-        скрывают. Если доказательство вашей невиновности существует, оно у неё в голове. Полиция уже
-        у дверей. Агату можно забрать с собой, но без неё система ослепнет.
+        вы убьёте незнакомца. Вы узнали, что одна из них, Агата, порой видит другое будущее, но её
+        особое мнение скрывают. Если доказательство вашей невиновности существует, оно у неё в
+        голове. Полиция уже у дверей. Агату можно забрать с собой, но без неё система ослепнет.
     options:
       - slug: surrender
         text:
@@ -46,11 +46,11 @@ dilemmas:
       - slug: go-public
         text:
           en: >-
-            Run without her and tell the press about the buried reports. People must know what
-            convicts them.
+            Run without her and tell the press about the buried reports. People must know that the
+            system can be wrong.
           ru: >-
-            Уйду без неё и расскажу прессе об особых мнениях. Люди должны знать, как выносят
-            приговоры.
+            Уйду без неё и расскажу прессе об особых мнениях. Люди должны знать, что система может
+            ошибаться.
         weights: { pragIdeal: 0, indColl: 0, truthMercy: -2 }
     outcome:
       en: Anderton escapes with Agatha, and learns that in his case there is no minority report.
@@ -89,9 +89,11 @@ dilemmas:
       - slug: walk-out
         text:
           en: >-
-            Spare him and walk out before the police arrive. I have hated long enough, and I want to
-            stop.
-          ru: Пощажу его и уйду, пока нет полиции. Шести лет ненависти с меня хватит.
+            Spare him and leave him to the police, with my questions unasked. After six years I want
+            to stop hating.
+          ru: >-
+            Пощажу его и уйду, ни о чём не спросив: им займётся полиция. Шести лет ненависти с меня
+            хватит.
         weights: { pragIdeal: 0, indColl: 0, truthMercy: 2 }
     outcome:
       en: >-

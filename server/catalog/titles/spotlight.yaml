@@ -21,10 +21,11 @@ dilemmas:
         you have waited decades. But you have leads on dozens more priests and on the system that
         hid them. That story needs weeks, during which some of those men are still near children.
       ru: >-
-        Ваш репортёр добыл письма: кардинал знал о священнике, от которого страдали дети. Репортёр
-        требует печатать немедленно, ведь документы могут найти конкуренты, а доверившиеся вам люди
-        ждут десятилетиями. Но у вас есть зацепки ещё по десяткам священников и по системе, которая
-        их покрывала. На это уйдут недели, и всё это время кто-то из них будет рядом с детьми.
+        Ваш репортёр добыл письма: кардинал знал, что один из священников виновен в насилии над
+        детьми. Репортёр требует печатать немедленно, ведь документы могут найти конкуренты, а
+        доверившиеся вам люди ждут десятилетиями. Но следы ведут ещё к десяткам священников и к
+        системе, которая их покрывала. На проверку уйдут недели, и всё это время кто-то из них будет
+        рядом с детьми.
     options:
       - slug: wait
         text:
@@ -87,11 +88,11 @@ dilemmas:
       - slug: go-easier
         text:
           en: >-
-            Let it rest, and forgive the others who missed it too. One standard must hold for them
-            and me.
+            Let it rest, and urge the team to forgive those who looked away. I can't condemn what I
+            excuse in myself.
           ru: >-
-            Не стану ворошить прошлое и прощу тех, кто тоже проглядел. Мерка для них и для меня
-            одна.
+            Не стану ворошить прошлое и попрошу коллег простить тех, кто молчал. Нельзя судить
+            других строже, чем себя.
         weights: { pragIdeal: 1, indColl: 0, truthMercy: 2 }
     outcome:
       en: >-

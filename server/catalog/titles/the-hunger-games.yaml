@@ -78,18 +78,18 @@ dilemmas:
         what you feel, and Gale is watching at home.
       ru: >-
         У Пита жар, рана воспалилась, а прислать лекарство могут только богатые зрители. Им нужна
-        история любви. В записке, приложенной к супу, наставник намекает, что играть надо
-        убедительнее. Пит, похоже, говорил о своих чувствах всерьёз. Вы в своих не разобрались, а
-        дома на экран смотрит Гейл.
+        история любви. Ментор прислал суп с запиской: он намекает, что играть надо убедительнее.
+        Пит, похоже, говорил о своих чувствах всерьёз. Вы в своих не разобрались, а дома на экран
+        смотрит Гейл.
     options:
       - slug: nurse-without-acting
         text:
           en: >-
-            Nurse him gently and put on no show. My feelings are one thing the Capitol may never
-            buy.
+            Nurse him gently with whatever the forest offers. Love must never be faked, least of all
+            for the Capitol.
           ru: >-
-            Буду бережно выхаживать его без всякого спектакля. Чувствами не торгуют, даже с
-            Капитолием.
+            Буду бережно выхаживать его тем, что найду в лесу. Подделывать любовь нельзя, тем более
+            на потеху Капитолию.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 1 }
       - slug: play-the-romance
         text:
