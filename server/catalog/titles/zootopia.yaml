@@ -50,8 +50,8 @@ dilemmas:
             Let the taxes go and simply ask again. An officer does not blackmail witnesses, even to
             keep her badge.
           ru: >-
-            Прощу ему налоги и попрошу ещё раз. Шантажировать свидетеля нельзя, даже если на кону
-            значок.
+            Закрою глаза на налоги и попрошу ещё раз. Шантажировать свидетеля нельзя, даже если на
+            кону значок.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 1 }
     outcome:
       en: Judy records Nick's boast and holds it over him until he helps.
