@@ -76,9 +76,9 @@ dilemmas:
     setup:
       en: >-
         Neil is dead, and the school needs someone to blame. The headmaster hands you a statement
-        saying that Mr. Keating, the teacher who gave you a voice, drove him to it. Your friends'
-        signatures are already there, so Keating will go whatever you do. The one boy who fought
-        back has been expelled. Your parents sit beside you, waiting.
+        saying that Mr. Keating, the teacher who gave you a voice, is responsible for his death.
+        Your friends' signatures are already there, so Keating will go whatever you do. The one boy
+        who fought back has been expelled. Your parents sit beside you, waiting.
       ru: >-
         Нил погиб, и школе нужен виноватый. Директор протягивает вам заявление: до беды его якобы
         довёл мистер Китинг, учитель, благодаря которому вы перестали бояться говорить. Подписи

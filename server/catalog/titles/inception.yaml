@@ -4,8 +4,8 @@ name: { en: Inception, ru: Начало }
 synopsis:
   en: A thief who steals secrets from dreams is hired to do the opposite and leave an idea behind.
   ru: >-
-    Вора, который крадёт секреты из чужих снов, нанимают для обратного: он должен оставить в чужой
-    голове идею.
+    Вор, который крадёт секреты из чужих снов, получает необычный заказ: на этот раз идею надо
+    подбросить.
 isPsychologyThemed: true
 tags:
   - { axis: pragIdeal, direction: -1, strength: 2 }
@@ -18,12 +18,12 @@ dilemmas:
     concept: informed-consent
     setup:
       en: >-
-        A charge for a crime you did not commit keeps you from your two small children. Saito can
-        lift it with one phone call. In return, you must enter the dreams of a rival's heir and make
-        him want to break up his father's empire, which is close to controlling the world's energy.
-        The young man has done you no harm. He will always believe the idea was his.
+        A criminal charge back home keeps you from your two small children. Saito can lift it with
+        one phone call. In return, you must enter the dreams of a rival's heir and make him want to
+        break up his father's empire, which is close to controlling the world's energy. The young
+        man has done you no harm. He will always believe the idea was his.
       ru: >-
-        Из-за ложного обвинения вы не можете вернуться к двум маленьким детям. Сайто уладит всё
+        На родине вас ждёт арест, и вернуться к двум маленьким детям вы не можете. Сайто уладит всё
         одним звонком. Взамен нужно проникнуть в сны наследника его конкурента и внушить ему желание
         раздробить отцовскую империю, которая вот-вот подомнёт под себя мировую энергетику. Этот
         человек не сделал вам ничего плохого. И он всю жизнь будет считать решение своим.
@@ -44,11 +44,11 @@ dilemmas:
       - slug: let-team-vote
         text:
           en: >-
-            Put it to my team and accept their vote. They would all be risking their minds for my
-            ticket home.
+            Gather everyone the job would need and accept their vote. They would all be taking the
+            risk for my ticket home.
           ru: >-
-            Пусть решает команда, я подчинюсь большинству. Ради моего билета домой рисковать
-            рассудком придётся всем.
+            Соберу всех, кто нужен для дела, и подчинюсь большинству. Домой вернусь я, а рисковать
+            придётся всем.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
     outcome:
       en: Cobb accepts and sets about assembling a team.
@@ -141,7 +141,9 @@ dilemmas:
           en: >-
             Leave her mind untouched and keep telling her the truth, however much it hurts and
             however long it takes.
-          ru: Не трону её разум и буду повторять правду, как бы больно и долго это ни было.
+          ru: >-
+            Не стану вторгаться в её разум и буду твердить правду, даже если это больно и займёт
+            годы.
         weights: { pragIdeal: 1, indColl: 0, truthMercy: -2 }
     outcome:
       en: >-

@@ -31,10 +31,11 @@ dilemmas:
       - slug: ask-for-all
         text:
           en: >-
-            Open up and offer my own privileges for a weekly music hour. Every man here needs this.
+            Open the door and offer to give up my privileges for a weekly music hour. Every man here
+            needs this.
           ru: >-
-            Открою дверь и предложу отдать свои поблажки за час музыки в неделю. Она нужна здесь
-            всем.
+            Открою дверь и попрошу час музыки в неделю, пусть даже меня лишат всех поблажек. Она
+            нужна здесь всем.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
       - slug: turn-up
         text:
@@ -71,8 +72,8 @@ dilemmas:
       ru: >-
         Начальник тюрьмы сдаёт заключённых внаём как дешёвую рабочую силу и берёт взятки с
         подрядчиков. Чтобы отмывать эти деньги, ему нужен банкир. Пока вы полезны, вас никто не
-        бьёт, библиотека растёт, а заключённые готовятся в ней к экзаменам за школу. На воле вы не
-        подделали ни одной цифры.
+        бьёт, библиотека растёт, а заключённые готовятся в ней к экзаменам на аттестат. На воле вы
+        не подделали ни одной цифры.
     options:
       - slug: keep-books
         text:
