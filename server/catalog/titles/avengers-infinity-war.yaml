@@ -39,12 +39,14 @@ dilemmas:
       - slug: destroy-now
         text:
           en: Ask Wanda to destroy it now. Trillions of people have someone they love just as much.
-          ru: Попрошу Ванду разрушить камень сейчас. Триллионам других их близкие дороги не меньше.
+          ru: >-
+            Попрошу Ванду разрушить камень сейчас. Погибнуть могут триллионы, и каждого из них тоже
+            кто-то любит.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
       - slug: set-deadline
         text:
           en: >-
-            Give the surgeons one hour, then destroy it regardless. Half a chance is all we can
+            Give the scientists one hour, then destroy it regardless. Half a chance is all we can
             afford.
           ru: >-
             Дам учёным один час, а потом камень уничтожим в любом случае. Больше мы позволить себе
@@ -67,15 +69,15 @@ dilemmas:
     concept: identifiable-victim-effect
     setup:
       en: >-
-        You alone know where the Soul Stone is hidden, and you have sworn that Thanos will never
-        learn it from you. He leads you into a cell where your sister Nebula hangs in agony. All
-        through your childhood she was punished whenever you won, and you have only just made peace.
-        He asks again where the stone is, and closes his fist.
+        You alone know where the Soul Stone is hidden, and without it Thanos cannot wipe out half
+        the universe. He leads you into a cell where your sister Nebula hangs in agony. All through
+        your childhood she was punished whenever you won, and you have only just made peace. He asks
+        again where the stone is, and closes his fist.
       ru: >-
-        Только вы знаете, где спрятан Камень Души, и вы поклялись, что Танос от вас этого не
-        услышит. Он приводит вас в камеру, где пытают вашу сестру Небулу. Всё детство её наказывали
-        за каждую вашу победу, и помирились вы совсем недавно. Он снова спрашивает, где камень, и
-        сжимает кулак.
+        Только вы знаете, где спрятан Камень Души, а без него Таносу не уничтожить половину
+        Вселенной. Он приводит вас в камеру, где пытают вашу сестру Небулу. Всё детство её
+        наказывали за каждую вашу победу, и помирились вы совсем недавно. Он снова спрашивает, где
+        камень, и сжимает кулак.
     options:
       - slug: tell-him
         text:

@@ -97,7 +97,8 @@ dilemmas:
             Take my own tape and quit. The others asked to be spared their grief, and I will spare
             them.
           ru: >-
-            Заберу свою кассету и уволюсь. Остальные просили избавить их от горя, и я его не верну.
+            Заберу свою кассету и уволюсь. Остальные просили избавить их от горя, и бередить их раны
+            я не стану.
         weights: { pragIdeal: 0, indColl: -1, truthMercy: 2 }
     outcome:
       en: Mary quits and sends the patients their files and tapes.

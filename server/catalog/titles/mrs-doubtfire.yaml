@@ -49,8 +49,8 @@ dilemmas:
             Keep to Saturdays and meet every condition. I will win them back fairly, however much I
             miss meanwhile.
           ru: >-
-            Ограничусь субботами и выполню все условия. Верну детей честно, сколько бы ни пришлось
-            пропустить.
+            Ограничусь субботами и выполню все условия. Верну детей честно, пусть даже пока они
+            растут без меня.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 0 }
     outcome:
       en: Daniel becomes Mrs. Doubtfire and gets the job.
