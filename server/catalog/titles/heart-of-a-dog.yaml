@@ -84,10 +84,12 @@ dilemmas:
     options:
       - slug: house-him
         text:
-          en: Take the gun and rent him a room. He never asked to be made, and he is a person now.
+          en: >-
+            Spare him and rent him a room, though he may denounce me again. He never asked to be
+            made a person.
           ru: >-
-            Отберу револьвер и сниму ему комнату. Он не просил делать его человеком, но теперь он
-            человек.
+            Пощажу его и сниму ему комнату, хоть он и может донести снова. Он не просил делать его
+            человеком.
         weights: { pragIdeal: 1, indColl: 0, truthMercy: 2 }
       - slug: reverse
         text:
@@ -102,7 +104,7 @@ dilemmas:
       - slug: call-police
         text:
           en: >-
-            Call the militia and tell them everything. He answers for the revolver, and I for the
+            Call the police and tell them everything. He answers for the revolver, and I for the
             experiment.
           ru: Вызову милицию и расскажу всё. Он ответит за револьвер, а я — за свой опыт.
         weights: { pragIdeal: 0, indColl: 0, truthMercy: -2 }

@@ -92,10 +92,11 @@ dilemmas:
       - slug: keep-secret
         text:
           en: >-
-            Keep the secret as we all agreed. I have no right to stake several families on my guilt.
+            Keep the secret as we all agreed. I have no right to endanger several families to ease
+            my own conscience.
           ru: >-
-            Сохраню тайну, как мы все договорились. Нельзя рисковать несколькими семьями из-за моего
-            чувства вины.
+            Сохраню тайну, как мы все договорились. Нельзя рисковать несколькими семьями ради того,
+            чтобы облегчить свою совесть.
         weights: { pragIdeal: 1, indColl: 2, truthMercy: 0 }
       - slug: expose-lab
         text:
