@@ -63,15 +63,15 @@ dilemmas:
     concept: care-ethics
     setup:
       en: >-
-        Driss has given you back your appetite for life, and you have given him his first steady
-        job. Then his young cousin turns up at your house, in trouble with a gang. The aunt who
-        raised Driss cleans offices at night and has a flat full of children with nobody to watch
-        them. Driss has not asked to leave, and you know that he never will.
+        Driss has given you back your appetite for life, and you have given him a steady job. Then
+        his young cousin turns up at your house, in trouble with a gang. The aunt who raised Driss
+        cleans offices until late and has a flat full of children with nobody to watch them. Driss
+        has not asked to leave, and no other carer has ever suited you.
       ru: >-
-        Дрисс вернул вам вкус к жизни, а вы дали ему первую постоянную работу. И тут к вам в дом
-        является его двоюродный брат, подросток, связавшийся с бандой. Тётя, вырастившая Дрисса,
-        допоздна моет офисы, а дома у неё полно детей, за которыми некому смотреть. Дрисс не просит
-        его отпустить, и вы знаете, что не попросит.
+        Дрисс вернул вам вкус к жизни, а вы дали ему постоянную работу. И тут к вам в дом является
+        его двоюродный брат, подросток, связавшийся с бандой. Тётя, вырастившая Дрисса, допоздна
+        моет офисы, а дома у неё полно детей, за которыми некому смотреть. Дрисс не просит его
+        отпустить, а ни с одним другим помощником вы так и не ужились.
     options:
       - slug: let-him-go
         text:
@@ -89,10 +89,12 @@ dilemmas:
         weights: { pragIdeal: 0, indColl: -1, truthMercy: -2 }
       - slug: keep-him
         text:
-          en: Keep him on and send the family money. He has a future of his own at last.
+          en: >-
+            Keep him on and send money, though money will not watch the children. He has a future of
+            his own at last.
           ru: >-
-            Оставлю его у себя, а семье помогу деньгами. У него наконец появилось собственное
-            будущее.
+            Оставлю его у себя и помогу деньгами, хоть они и не заменят присмотра. У него наконец
+            появилось собственное будущее.
         weights: { pragIdeal: 0, indColl: -2, truthMercy: 0 }
     outcome:
       en: >-
