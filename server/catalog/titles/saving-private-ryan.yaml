@@ -50,8 +50,8 @@ dilemmas:
           en: >-
             Carry her to the next town. If one private is worth this journey, so is one little girl.
           ru: >-
-            Донесу её до следующего города. Если один рядовой стоит такого похода, то и одна девочка
-            стоит.
+            Донесу её до следующего города. Раз мы рискуем всеми ради одного рядового, то чем хуже
+            одна девочка?
         weights: { pragIdeal: 1, indColl: -2, truthMercy: 0 }
     outcome:
       en: >-
@@ -88,11 +88,11 @@ dilemmas:
       - slug: send-escort
         text:
           en: >-
-            Send him back under guard, though it leaves us dangerously few. A prisoner is owed the
-            law, and answers to it.
+            Send him back under guard, though it leaves us dangerously few. The rules for prisoners
+            hold even here.
           ru: >-
-            Отправлю его в тыл под конвоем, хоть нас и останется горстка. С пленного спрашивают
-            только по закону.
+            Отправлю его в тыл под конвоем, хоть нас и останется горстка. Законы войны действуют и
+            здесь.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: -1 }
       - slug: release
         text:
@@ -133,7 +133,7 @@ dilemmas:
     options:
       - slug: go-home
         text:
-          en: Go home. Whatever it makes me, I can spare my mother a fourth telegram.
+          en: Go home. Whatever they think of me, I can spare my mother a fourth telegram.
           ru: Поеду домой. Кем бы меня ни сочли, я избавлю мать от четвёртой похоронки.
         weights: { pragIdeal: 0, indColl: -1, truthMercy: 2 }
       - slug: stay
@@ -147,11 +147,11 @@ dilemmas:
       - slug: leave-and-report
         text:
           en: >-
-            Leave, and tell headquarters bluntly how things stand here. Reinforcements would do more
-            than my one rifle.
+            Leave, and tell headquarters how bad things are here. Reinforcements, if they come in
+            time, will do more than my rifle.
           ru: >-
-            Уйду и доложу в штабе всё как есть. От подкрепления будет больше толку, чем от одной
-            моей винтовки.
+            Уйду и доложу в штабе всё как есть. Если подкрепление успеет, толку от него будет
+            больше, чем от моей винтовки.
         weights: { pragIdeal: -2, indColl: 0, truthMercy: -1 }
     outcome:
       en: >-

@@ -28,8 +28,8 @@ dilemmas:
       ru: >-
         С семи лет вы играете лучшего друга Трумана, а он и не знает, что его жизнь — телешоу.
         Сегодня он признаётся: либо его обманывают все вокруг, либо он сходит с ума. Верит он теперь
-        только вам. От вашего ответа зависит работа тысяч людей, у экранов замерли миллионы, а
-        режиссёр уже диктует в наушник слова утешения.
+        только вам. Одно ваше слово может оставить без работы тысячи людей, у экранов замерли
+        миллионы, а режиссёр уже диктует в наушник слова утешения.
     options:
       - slug: tell-him
         text:
@@ -82,10 +82,12 @@ dilemmas:
     options:
       - slug: negotiate
         text:
-          en: Stay, on my own terms. They need me badly enough to make a deal that suits everyone.
+          en: >-
+            Stay, cameras and all, and name my terms. A deal that suits everyone beats starting from
+            nothing out there.
           ru: >-
-            Останусь, но на своих условиях. Без меня им никак, а значит, можно договориться к общей
-            выгоде.
+            Останусь под камерами, но на своих условиях. Лучше договориться к общей выгоде, чем
+            начинать жизнь с нуля.
         weights: { pragIdeal: -2, indColl: 1, truthMercy: 0 }
       - slug: demand-answers
         text:
