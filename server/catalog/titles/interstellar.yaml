@@ -25,9 +25,9 @@ dilemmas:
         simulator. You could be gone for decades, or for good. Your children have already lost their
         mother. Ten-year-old Murph has barricaded her bedroom door and is begging you to stay.
       ru: >-
-        Урожаи гибнут, и поколение ваших детей может стать последним. То, что осталось от НАСА,
-        зовёт вас вести корабль на поиски нового мира: остальные летали только на тренажёрах. Вы
-        улетите на десятилетия, а может, и навсегда. Мать ваши дети уже потеряли. Десятилетняя Мёрф
+        Урожаи гибнут, и поколение ваших детей может стать последним. Последние сотрудники НАСА
+        просят вас повести корабль на поиски нового мира: остальные летали только на тренажёрах. Вы
+        улетите на десятилетия, а может, и навсегда. Дети и так растут без матери. Десятилетняя Мёрф
         забаррикадировалась в комнате и умоляет вас остаться.
     options:
       - slug: go-and-promise
@@ -68,13 +68,13 @@ dilemmas:
         There is fuel to visit one more planet and still get home. Mann is transmitting that his
         world is habitable. Edmunds has gone silent, but his data look better, and Amelia Brand
         argues strongly for going there. You have worked out that she is in love with him. Romilly,
-        who has the third vote, does not know. Then again, your own longing to get home is hardly
-        neutral.
+        whose vote will decide it, does not know. Then again, you long to get home, so you are
+        hardly impartial yourself.
       ru: >-
         Топлива хватит, чтобы посетить ещё одну планету и вернуться домой. Манн передаёт, что его
         мир пригоден для жизни. Эдмундс замолчал, зато его данные лучше, и Амелия Брэнд горячо
-        убеждает лететь к нему. Вы догадались, что она его любит. Ромилли, у которого третий голос,
-        об этом не знает. Впрочем, и вас тянет домой, так что беспристрастных здесь нет.
+        убеждает лететь к нему. Вы догадались, что она его любит. Ромилли, чей голос решит дело, об
+        этом не знает. Впрочем, и вас тянет домой, так что беспристрастных здесь нет.
     options:
       - slug: keep-secret
         text:
@@ -125,10 +125,10 @@ dilemmas:
         of work by thousands of people, and you doubt that they will do it knowing their own
         children are to be left behind.
       ru: >-
-        Все верят, что ваше уравнение однажды позволит вывезти людей с Земли. Вы его решили, и оно
-        бесполезно без данных из недр чёрной дыры. Человеческий род ещё можно сохранить, отправив в
-        другой мир замороженные эмбрионы. Но для этого тысячи людей должны трудиться десятилетиями,
-        а станут ли они, узнав, что их собственных детей никто не спасёт?
+        Все верят, что ваше уравнение однажды позволит вывезти людей с Земли. Вы довели расчёты до
+        конца и поняли: они бесполезны без данных из недр чёрной дыры. Человеческий род ещё можно
+        сохранить, отправив в другой мир замороженные эмбрионы. Но для этого тысячи людей должны
+        трудиться десятилетиями, а станут ли они, узнав, что их собственных детей никто не спасёт?
     options:
       - slug: keep-pretending
         text:
@@ -149,8 +149,8 @@ dilemmas:
             Send only those who know what they are giving up, even if nobody goes. A person must
             never be a tool.
           ru: >-
-            Отправлю лишь тех, кто знает, чем жертвует, даже если не полетит никто. Человек не может
-            быть средством.
+            Отправлю лишь тех, кто знает, чем жертвует, даже если не полетит никто. Нельзя
+            использовать людей втёмную.
         weights: { pragIdeal: 2, indColl: -1, truthMercy: 0 }
     outcome:
       en: >-
