@@ -74,16 +74,15 @@ dilemmas:
       ru: >-
         Спустя столько лет Нала нашла вас живым. При Шраме, говорит она, не осталось ни еды, ни
         воды, и вся надежда прайда на вас. Она не знает, почему вы бежали: вы считаете себя виновным
-        в гибели отца. Вернуться — значит с этим посмотреть в глаза матери. А здесь у вас двое
-        друзей и жизнь, в которой от вас никто ничего не требует.
+        в гибели отца. Вернётесь — придётся смотреть в глаза матери. А здесь у вас двое друзей и
+        жизнь, в которой от вас никто ничего не требует.
     options:
       - slug: confess-to-nala
         text:
           en: >-
             Tell Nala what I did, even if I lose her. Nobody should call me king without knowing it.
           ru: >-
-            Признаюсь Нале во всём, даже если потеряю её. Нельзя звать меня в короли, не зная
-            правды.
+            Признаюсь Нале во всём, даже если потеряю её. Нельзя звать меня в короли, не зная правды.
         weights: { pragIdeal: 1, indColl: 0, truthMercy: -2 }
       - slug: refuse
         text:
@@ -94,11 +93,10 @@ dilemmas:
       - slug: return-in-silence
         text:
           en: >-
-            Go back and keep the past to myself. The pride needs feeding, and my mother needs no
-            fresh grief.
+            Go back and keep the past to myself. The whole pride is starving, and its need outweighs
+            my happiness here.
           ru: >-
-            Вернусь, а о прошлом промолчу. Прайд надо спасать от голода, а матери ни к чему новое
-            горе.
+            Вернусь, а о прошлом промолчу. Голодает весь прайд, и это важнее моей беззаботной жизни.
         weights: { pragIdeal: -1, indColl: 2, truthMercy: 1 }
     outcome:
       en: >-
