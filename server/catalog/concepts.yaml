@@ -30,14 +30,14 @@
   explanation:
     en: >-
       A runaway trolley will kill five people unless you divert it onto a track where it will kill
-      one. Most people say they would pull the lever, yet refuse to push a man off a bridge to save
+      one. Most people say they would pull the lever, yet refuse to push a man into its path to save
       the same five. Philippa Foot and Judith Jarvis Thomson used such cases to ask why the way a
       death comes about matters when the numbers are identical.
     ru: >-
       Неуправляемая вагонетка убьёт пятерых, если не перевести её на путь, где стоит один человек.
-      Большинство отвечает, что перевело бы стрелку, но отказывается столкнуть прохожего с моста
-      ради тех же пятерых. На таких примерах Филиппа Фут и Джудит Джарвис Томсон выясняли, почему
-      нам так важно, как именно погибнет человек, если арифметика остаётся прежней.
+      Перевести стрелку согласны многие, а столкнуть под колёса прохожего ради тех же пятерых — мало
+      кто. На таких примерах Филиппа Фут и Джудит Джарвис Томсон выясняли, почему нам так важно, как
+      именно погибнет человек, если арифметика остаётся прежней.
 - slug: dirty-hands
   name: { en: Dirty hands, ru: Проблема грязных рук }
   explanation:
@@ -62,24 +62,24 @@
       city together. Any deception kept up for the common good inherits its problems. Someone must
       decide who can bear the truth, and everything built on the story is at risk if it comes out.
     ru: >-
-      В «Государстве» Платона гражданам предлагают внушить миф: все они дети одной земли, только в
+      Платон в «Государстве» предлагает внушить гражданам миф: все они дети одной земли, только в
       души одних подмешано золото, других — серебро, третьих — медь и железо. Это выдумка, зато она
-      скрепляет город. У любого обмана ради общего блага те же слабые места: кто-то решает, кому
+      сплачивает город. У любого обмана ради общего блага те же слабые места: кто-то решает, кому
       правда по силам, а всё построенное на легенде может рухнуть вместе с ней.
 - slug: conformity
   name: { en: Conformity, ru: Конформизм }
   explanation:
     en: >-
       In the 1950s Solomon Asch asked people to compare the lengths of lines after a group of actors
-      had given a plainly wrong answer. About a third of the responses followed the group, although
-      most stayed independent. A single ally made yielding far rarer. We go along partly to belong,
-      and partly for a sensible reason: other people often do know something we have missed.
+      had given a plainly wrong answer. About a third of all answers followed the group, though one
+      person in four never yielded. A single ally made giving in far rarer. We go along partly to
+      belong, and partly for a sensible reason: other people often do know something we have missed.
     ru: >-
       В 1950-х Соломон Аш просил людей сравнить длину отрезков после того, как подставные участники
       дружно давали явно неверный ответ. Примерно в трети случаев испытуемые соглашались с группой,
-      хотя чаще всё же стояли на своём. С одним-единственным союзником уступали намного реже. Мы
-      поддакиваем, чтобы остаться своими, но есть и разумная причина: окружающие нередко знают то,
-      что мы упустили.
+      хотя каждый четвёртый не уступил ни разу. Стоило появиться хоть одному союзнику, и поддавались
+      намного реже. Мы поддакиваем, чтобы остаться своими, но есть и разумная причина: окружающие
+      нередко знают то, что мы упустили.
 - slug: vigilantism
   name: { en: Vigilantism, ru: Самосуд }
   explanation:
@@ -113,9 +113,9 @@
     en: >-
       Money, years or lives already spent cannot be recovered, so economists say that only future
       costs and gains should guide a decision. People find this hard. In a study by Hal Arkes and
-      Catherine Blumer, theatregoers who paid full price for a season initially attended more plays
-      than those given a random discount. Stopping feels like admitting it was all for nothing, so
-      we pay more.
+      Catherine Blumer, theatregoers who paid full price for a season ticket initially attended more
+      plays than those given a random discount. Stopping feels like admitting it was all for
+      nothing, so we pay more.
     ru: >-
       Потраченных денег, лет и жизней не вернуть, поэтому экономисты советуют учитывать только
       будущие выгоды и потери. Даётся это трудно. В исследовании Хэла Аркса и Кэтрин Блумер зрители,
@@ -149,8 +149,9 @@
     ru: >-
       Одни поступки обязательны, а другие недопустимы, к чему бы они ни привели. Иммануил Кант
       предлагал спросить себя: хочу ли я, чтобы по моему правилу жили все, и не превращаю ли кого-то
-      всего лишь в средство? Такую защиту человека не отменит никакая арифметика. Но она бывает
-      беспощадной: по Канту, нельзя лгать даже убийце, который спрашивает, где прячется ваш друг.
+      всего лишь в средство? Такая этика не позволяет жертвовать человеком ни при каком подсчёте
+      выгод. Но бывает и беспощадной: по Канту, нельзя лгать даже убийце, который спрашивает, где
+      прячется ваш друг.
 - slug: whistleblowing
   name: { en: Whistleblowing, ru: Разоблачение изнутри }
   explanation:
@@ -176,11 +177,11 @@
       setup, and many may have acted from faith in science. Still, refusing a confident superior is
       harder than most of us predict.
     ru: >-
-      В самом известном опыте Стэнли Милгрэма 26 добровольцев из 40 по указанию учёного довели удары
-      током, предназначенные незнакомцу, до максимума. Ток был ненастоящим. О выводах спорят:
-      результаты сильно менялись от варианта к варианту, некоторые участники подозревали
-      инсценировку, а многими могла двигать вера в науку. И всё же отказать уверенному начальнику
-      труднее, чем нам кажется.
+      В самом известном опыте Стэнли Милгрэма 26 добровольцев из 40 по указанию учёного били
+      незнакомца током, пока не дошли до предельного напряжения. На самом деле тока не было. О
+      выводах спорят: результаты сильно менялись от варианта к варианту, некоторые участники
+      подозревали инсценировку, а многими могла двигать вера в науку. И всё же отказать уверенному
+      начальнику труднее, чем нам кажется.
 - slug: white-lie
   name: { en: The white lie, ru: Ложь во спасение }
   explanation:
@@ -206,8 +207,9 @@
     ru: >-
       Согласие чего-то стоит, только если человек понимает, на что идёт, способен решать и волен
       отказаться. Нюрнбергский кодекс 1947 года сделал это первым правилом опытов на людях, а
-      сегодня на нём стоит вся медицина. Труднее всего с пограничными случаями: детьми, пациентами
-      без сознания, добровольцами от отчаяния и решениями, после которых человек становится другим.
+      сегодня оно принято во всей медицине. Труднее всего с пограничными случаями: детьми,
+      пациентами без сознания, отчаявшимися добровольцами и решениями, после которых человек
+      становится другим.
 - slug: procedural-justice
   name: { en: Procedural justice, ru: Процедурная справедливость }
   explanation:
@@ -217,10 +219,11 @@
       to accept even a defeat when the process treated them fairly. The price is that rules strong
       enough to protect the innocent will sometimes let a guilty person walk away.
     ru: >-
-      Справедливость того, как принимается решение: общие для всех правила, честные доказательства,
-      беспристрастный судья и возможность высказаться. Психолог Том Тайлер показал, что люди легче
-      принимают даже проигрыш, если разбирательство было честным. Но у этого есть цена: правила,
-      которые надёжно защищают невиновных, время от времени позволяют уйти от ответа и виноватому.
+      Справедливым должен быть сам путь к решению. Для этого нужны общие для всех правила, честные
+      доказательства, беспристрастный судья и возможность высказаться. Психолог Том Тайлер показал,
+      что люди легче принимают даже проигрыш, если разбирательство было честным. Но у этого есть
+      цена: правила, которые надёжно защищают невиновных, время от времени позволяют уйти от ответа
+      и виноватому.
 - slug: identifiable-victim-effect
   name: { en: The identifiable victim effect, ru: Эффект опознаваемой жертвы }
   explanation:
@@ -241,14 +244,14 @@
     en: >-
       In an ancient ritual described in Leviticus, a community's sins were laid on a goat, which was
       driven into the wilderness. Groups under strain do the same with people, usually someone
-      different or unable to hit back. René Girard argued that shared blame really does restore
-      unity for a while, and that it works only as long as the accusers sincerely believe their
-      victim is guilty.
+      different or unable to hit back. René Girard argued that turning on one victim really does
+      restore unity for a while, and that it works only as long as the accusers sincerely believe
+      their victim is guilty.
     ru: >-
       В древнем обряде из книги Левит грехи всего народа возлагали на козла и прогоняли его в
       пустыню. В тяжёлые времена так поступают и с людьми, выбирая непохожего или беззащитного. Рене
-      Жирар считал, что общее обвинение действительно ненадолго сплачивает, но действует лишь до тех
-      пор, пока гонители искренне верят в виновность своей жертвы.
+      Жирар считал, что общая травля и правда ненадолго сплачивает, но действует лишь до тех пор,
+      пока гонители искренне верят в виновность своей жертвы.
 - slug: moral-disengagement
   name: { en: Moral disengagement, ru: Отключение моральной ответственности }
   explanation:
@@ -290,7 +293,7 @@
     ru: >-
       Можно ли ставить своих выше чужих? Уильям Годвин уверял, что из горящего дома надо выносить
       великого писателя, даже если там остаётся ваш родственник. Бернард Уильямс возражал: если мужу
-      нужны доводы, чтобы первой спасти жену, он думает на одну мысль больше, чем следует. Любви без
+      нужны доводы, чтобы первой спасти жену, он уже рассуждает слишком много. Любви без
       предпочтения не бывает, но у судьи или чиновника тот же порыв называется кумовством.
 - slug: forgiveness
   name: { en: Forgiveness, ru: Прощение }
@@ -311,9 +314,9 @@
     en: >-
       The idea that wrongdoers deserve punishment in proportion to what they did, even if it deters
       nobody and repairs nothing. It sets limits too: punish only the guilty, and no more than they
-      have earned. Experiments suggest that people who cite deterrence still tend to set sentences
-      by desert. Critics ask whether adding one more person's suffering to the world is just revenge
-      with better manners.
+      have earned. Experiments suggest that people who cite deterrence still tend to sentence by
+      what seems deserved. Critics ask whether adding one more person's suffering to the world is
+      just revenge with better manners.
     ru: >-
       Представление о том, что виновный заслуживает соразмерного наказания, даже если оно никого не
       остановит и ничего не исправит. Отсюда же и пределы: карать только виновных и не строже, чем
@@ -343,10 +346,10 @@
       culture and chance, so it can be hard to tell which of them are really ours.
     ru: >-
       В переводе с греческого — жизнь по собственному закону: право и способность быть автором своей
-      судьбы. Сюда входит и право на выбор, который другие сочтут ошибкой. Автономию нарушает и
-      насилие, и манипуляция, при которой человек чувствует себя свободным. Правда, все наши желания
-      сложились под влиянием семьи, среды и случая, и понять, какие из них действительно наши,
-      непросто.
+      судьбы. Сюда входит и право на выбор, который другие сочтут ошибкой. Автономию нарушают и
+      принуждение, и манипуляция, при которой человек чувствует себя свободным. Правда, все наши
+      желания сложились под влиянием семьи, среды и случая, и понять, какие из них действительно
+      наши, непросто.
 - slug: experience-machine
   name: { en: The experience machine, ru: Машина опыта }
   explanation:
@@ -372,10 +375,10 @@
       behave are really about who is inside: the enemy, the stranger, the unborn generation, the
       thinking machine.
     ru: >-
-      Граница, внутри которой находятся те, с кем мы считаемся. Историк Уильям Лекки, а позже Питер
-      Сингер описали, как она расширяется: от семьи к племени, народу, человечеству и животным. Но
-      круг может и быстро сузиться, например на войне. Многие споры о том, как поступить, на деле
-      идут о том, кого в него впустить: врага, чужака, будущие поколения, мыслящую машину.
+      Круг тех, с чьими интересами мы считаемся. Историк Уильям Лекки, а позже Питер Сингер описали,
+      как он расширяется: от семьи к племени, народу, человечеству и животным. Но он может и быстро
+      сузиться, например на войне. Многие споры о том, как поступить, на деле идут о том, кого в
+      него впустить: врага, чужака, будущие поколения, мыслящую машину.
 - slug: distributive-justice
   name: { en: Distributive justice, ru: Справедливое распределение }
   explanation:
@@ -399,10 +402,10 @@
       difficulty is that people whose cause you detest can appeal to conscience just as sincerely.
     ru: >-
       Открытое и мирное нарушение закона в знак протеста против несправедливости. Генри Торо
-      отказался платить налог, Ганди добывал соль, Роза Паркс не уступила место в автобусе. По
-      классическому взгляду, готовность принять наказание выражает уважение к праву и отличает
-      протестующего от обычного нарушителя. Трудность в том, что на совесть столь же искренне
-      ссылаются и те, чьи цели вам отвратительны.
+      отказался платить налог, Ганди добывал соль, Роза Паркс не уступила место в автобусе. Принято
+      считать, что готовность понести наказание выражает уважение к праву и отличает протестующего
+      от обычного нарушителя. Трудность в том, что на совесть столь же искренне ссылаются и те, чьи
+      цели вам отвратительны.
 - slug: supererogation
   name: { en: Beyond the call of duty, ru: Сверх долга }
   explanation:
@@ -413,10 +416,10 @@
       optional. Rescuers themselves often insist that they had no choice and did only what anyone
       should.
     ru: >-
-      Есть поступки, за которые восхваляют, хотя за отказ от них никто бы не осудил: например,
-      отдать почку незнакомцу. Философ Джеймс Урмсон доказывал, что в любой теории морали должно
-      найтись место для таких святых и героев. Загадка в том, почему лучший поступок необязателен.
-      Сами спасители часто уверяют, что выбора у них не было и так поступил бы каждый.
+      Есть поступки, которыми восхищаются, хотя за отказ от них никто бы не осудил: например, отдать
+      почку незнакомцу. Философ Джеймс Урмсон доказывал, что в любой теории морали должно найтись
+      место для святости и подвига. Загадка в том, почему лучший поступок необязателен. Сами герои
+      часто уверяют, что выбора у них не было и так поступил бы каждый.
 - slug: integrity
   name: { en: Integrity, ru: Верность себе }
   explanation:
