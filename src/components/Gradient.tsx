@@ -1,4 +1,4 @@
-import { createContext, createElement, useContext, type ComponentType } from 'react';
+import { createContext, createElement, useContext, type JSXElementConstructor } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 interface Point {
@@ -15,7 +15,7 @@ export interface GradientProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export type GradientComponent = ComponentType<GradientProps>;
+export type GradientComponent = JSXElementConstructor<GradientProps>;
 
 export const GradientContext = createContext<GradientComponent | null>(null);
 

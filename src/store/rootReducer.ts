@@ -3,6 +3,8 @@ import { accountSlice } from './account/accountSlice';
 import { baseApi } from './api/baseApi';
 import { appSlice } from './app/appSlice';
 import { catalogSlice } from './catalog/catalogSlice';
+import { editorDraftsSlice } from './curator/editorDraftsSlice';
+import { groupGameSlice } from './groupGame/groupGameSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { spoilersSlice } from './preferences/spoilersSlice';
@@ -13,6 +15,8 @@ export const rootReducer = combineSlices(
   appSlice,
   baseApi,
   catalogSlice,
+  editorDraftsSlice,
+  groupGameSlice,
   outboxSlice,
   preferencesSlice,
   spoilersSlice,

@@ -1,6 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { DocumentDefinition, DocumentStorage } from '../../services/storage/documentStorage';
 import type { AppDispatch } from '../createAppThunk';
+import { editorDraftsDocument, editorDraftsRestored } from '../curator/editorDraftsSlice';
+import { groupGameDocument, groupGameRestored } from '../groupGame/groupGameSlice';
 import { preferencesDocument, preferencesRestored } from '../preferences/preferencesSlice';
 import { spoilersDocument, spoilersRestored } from '../preferences/spoilersSlice';
 import type { RootState } from '../rootReducer';
@@ -31,4 +33,6 @@ function definePersistedSlice<Value>(
 export const PERSISTED_SLICES = [
   definePersistedSlice(preferencesDocument, (state) => state.preferences, preferencesRestored),
   definePersistedSlice(spoilersDocument, (state) => state.spoilers, spoilersRestored),
+  definePersistedSlice(groupGameDocument, (state) => state.groupGame, groupGameRestored),
+  definePersistedSlice(editorDraftsDocument, (state) => state.editorDrafts, editorDraftsRestored),
 ];
