@@ -33,7 +33,7 @@ export function CollageScreen({ headline, description, children }: CollageScreen
           <Gradient
             colors={[transparent, background]}
             locations={[0.45, 0.98]}
-            style={StyleSheet.absoluteFill}
+            style={styles.fade}
             {...TOP_TO_BOTTOM}
           />
         </View>
@@ -63,6 +63,8 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
   collage: { flexGrow: 1 },
+  // The extra point covers the image's edge at a fractional height.
+  fade: { ...StyleSheet.absoluteFill, bottom: -1 },
   content: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
   description: { marginBottom: spacing.md },
   statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },

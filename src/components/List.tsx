@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme';
 
@@ -9,17 +10,14 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A virtualized list with the screen margins and the keyboard behaviour of a search screen. */
 export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom }}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xxl },
-});

@@ -1,20 +1,28 @@
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, sizes, spacing } from '../theme';
+import { applyOpacity, createThemedStyles, sizes, spacing, useTheme } from '../theme';
+import { CollapsedTitle } from './CollapsedTitle';
+import { Gradient, TOP_TO_BOTTOM } from './Gradient';
+
+const TITLE_COLLAPSE_OFFSET = 40;
 
 interface ScreenProps {
   /** Drawn edge to edge, behind the status bar and the content. */
   backdrop?: ReactNode;
   header?: ReactNode;
+  /** Appears in a bar at the top once a large title has scrolled out of view. */
+  collapsedTitle?: string;
   /** Stays above the home indicator and the keyboard. */
   footer?: ReactNode;
   /** Pass false when `children` is a virtualized list, which scrolls and pads itself. */
@@ -28,6 +36,7 @@ interface ScreenProps {
 export function Screen({
   backdrop,
   header,
+  collapsedTitle,
   footer,
   isScrollable = true,
   scrollRef,
@@ -36,29 +45,32 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const safeAreaPadding = {
-    paddingTop: insets.top,
-    paddingRight: insets.right,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-  };
+  const { background } = useTheme().colors;
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const [isTitleCollapsed, setIsTitleCollapsed] = useState(false);
+
+  function updateTitle({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    setIsTitleCollapsed(nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET);
+  }
+
   return (
     // Android does not resize an edge-to-edge window for the keyboard, so both platforms pad.
     // The keyboard covers the bottom inset, which the offset therefore cancels.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       {backdrop}
-      <View style={[styles.fill, safeAreaPadding]}>
+      <View style={[styles.fill, { paddingTop: top, paddingRight: right, paddingLeft: left }]}>
         {header}
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, contentStyle]}
+            onScroll={collapsedTitle === undefined ? undefined : updateTitle}
+            scrollEventThrottle={16}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: spacing.xxl + (footer ? 0 : bottom) },
+              contentStyle,
+            ]}
             {...scrollProps}
           >
             {children}
@@ -66,8 +78,22 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>
+            {isScrollable && (
+              <Gradient
+                colors={[applyOpacity(background, 0), background]}
+                style={styles.footerFade}
+                {...TOP_TO_BOTTOM}
+              />
+            )}
+            {footer}
+          </View>
+        ) : null}
       </View>
+      {collapsedTitle !== undefined && isTitleCollapsed && (
+        <CollapsedTitle title={collapsedTitle} />
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -80,11 +106,14 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xxl,
   },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-    paddingVertical: spacing.md,
+  footer: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingTop: spacing.sm },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    right: 0,
+    left: 0,
+    height: spacing.xl + 1,
+    pointerEvents: 'none',
   },
 }));

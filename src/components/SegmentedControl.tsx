@@ -1,17 +1,25 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useIsCompactLayout } from '../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  useIsCompactLayout,
+  useIsNarrowLayout,
+} from '../theme';
 import type { RadioGroupProps } from './radioGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TEXT_VARIANTS = {
   regular: { selected: 'bodyStrong', unselected: 'body' },
-  small: { selected: 'captionStrong', unselected: 'caption' },
+  small: { selected: 'labelStrong', unselected: 'label' },
+  narrow: { selected: 'captionStrong', unselected: 'caption' },
 } as const;
 
 interface SegmentedControlProps<Value> extends RadioGroupProps<Value> {
-  size?: keyof typeof TEXT_VARIANTS;
+  size?: 'regular' | 'small';
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -23,6 +31,10 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isHorizontal = !useIsCompactLayout();
+  const isNarrow = useIsNarrowLayout();
+  const textVariants = TEXT_VARIANTS[size === 'small' && isNarrow ? 'narrow' : size];
+  // Segments are nearly equal, but a long label can take width from its neighbours.
+  const minWidth = `${90 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, isHorizontal && styles.row]}>
       {options.map((option) => {
@@ -34,11 +46,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, styles[size], isHorizontal && styles.equalWidth]}
+            style={[styles.target, styles[size], isHorizontal && [styles.column, { minWidth }]]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
-                variant={TEXT_VARIANTS[size][isSelected ? 'selected' : 'unselected']}
+                variant={textVariants[isSelected ? 'selected' : 'unselected']}
                 color={isSelected ? 'background' : 'textSecondary'}
                 isCentered
               >
@@ -58,7 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
   target: { padding: spacing.xs },
   regular: { minHeight: 50 },
   small: { minHeight: sizes.touchTarget },
-  equalWidth: { flex: 1 },
-  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.full },
+  column: { flexGrow: 1, flexShrink: 1 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: 2,
+    borderRadius: radii.full,
+  },
   selected: { backgroundColor: colors.text },
 }));

@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, isScrollable = true, isFullHeight, child
           style={[
             styles.panel,
             isFullHeight && styles.fullHeight,
-            { paddingBottom: insets.bottom },
+            isScrollable && { paddingBottom: insets.bottom },
             slideStyle,
           ]}
         >

@@ -1,5 +1,5 @@
+export { useIsCompactLayout, useIsNarrowLayout } from './breakpoints';
 export { applyOpacity, blendColors, darkColors, SCRIM_COLOR, type ColorName } from './colors';
 export { durationsMs, radii, sizes, spacing } from './metrics';
 export { createThemedStyles, ThemeProvider, useTheme, type ColorScheme } from './ThemeProvider';
 export { fonts, typography, type TextVariant } from './typography';
-export { useIsCompactLayout } from './useIsCompactLayout';

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AGE_BANDS, type AgeBand, type Demographics } from '../../domain/demographics';
 import { formatAgeBand, getCountryName, useLocale } from '../../i18n';
+import { spacing } from '../../theme';
+import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { Overline } from '../Overline';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { CountrySheet } from './CountrySheet';
@@ -49,11 +53,12 @@ export function DemographicsForm({ value, onChange }: DemographicsFormProps) {
           />
         </ListGroup>
       </Section>
-      <Section title={t('demographics.whyTitle')}>
+      <Card style={styles.reason}>
+        <Overline icon="incognito" label={t('demographics.whyTitle')} />
         <Text variant="label" color="textSecondary">
           {t('demographics.why')}
         </Text>
-      </Section>
+      </Card>
       {isCountrySheetOpen && (
         <CountrySheet
           selectedCode={value.country}
@@ -67,3 +72,5 @@ export function DemographicsForm({ value, onChange }: DemographicsFormProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ reason: { marginTop: 'auto' } });
