@@ -3,7 +3,7 @@
   explanation:
     en: >-
       Deciding for someone, without their consent, for their own good: hiding the diagnosis, taking
-      the car keys, losing the letter. John Stuart Mill argued that an adult's own good is never
+      the car keys, losing the letter. John Stuart Mill argued that an adult’s own good is never
       enough reason to compel them. His critics reply that frightened or grieving people do not
       always choose what they really want. The hard part is saying who gets to judge.
     ru: >-
@@ -16,8 +16,8 @@
   explanation:
     en: >-
       The view that the right act is the one that brings the most well-being and the least suffering
-      overall. For Jeremy Bentham and John Stuart Mill, everyone counts equally, so a stranger's
-      pain weighs as much as your child's. The idea drove reforms of prisons and public health. Its
+      overall. For Jeremy Bentham and John Stuart Mill, everyone counts equally, so a stranger’s
+      pain weighs as much as your child’s. The idea drove reforms of prisons and public health. Its
       critics fear that a large enough total could justify doing anything to one person.
     ru: >-
       Учение, по которому правилен тот поступок, что в сумме приносит больше всего блага и меньше
@@ -57,7 +57,7 @@
   name: { en: The noble lie, ru: Благородная ложь }
   explanation:
     en: >-
-      In Plato's Republic, citizens are to be told a myth: they are all children of the same soil,
+      In Plato’s Republic, citizens are to be told a myth: they are all children of the same soil,
       born with gold, silver or baser metal in their souls. The story is false, but it holds the
       city together. Any deception kept up for the common good inherits its problems. Someone must
       decide who can bear the truth, and everything built on the story is at risk if it comes out.
@@ -171,7 +171,7 @@
   name: { en: Obedience to authority, ru: Подчинение авторитету }
   explanation:
     en: >-
-      In Stanley Milgram's best-known experiment, 26 of 40 volunteers gave a stranger the strongest
+      In Stanley Milgram’s best-known experiment, 26 of 40 volunteers gave a stranger the strongest
       electric shock because a scientist told them to continue. The shocks were fake. What this
       proves is disputed: obedience varied widely between versions, some participants doubted the
       setup, and many may have acted from faith in science. Still, refusing a confident superior is
@@ -186,7 +186,7 @@
   name: { en: The white lie, ru: Ложь во спасение }
   explanation:
     en: >-
-      A falsehood told to spare someone's feelings: the soup is wonderful, he did not suffer, of
+      A falsehood told to spare someone’s feelings: the soup is wonderful, he did not suffer, of
       course she asked about you. The philosopher Sissela Bok noticed that such lies look much more
       harmless to the teller than to the person deceived. A useful test is to swap places, and then
       to ask whose discomfort the lie really prevents, theirs or your own.
@@ -242,7 +242,7 @@
   name: { en: Scapegoating, ru: Поиск козла отпущения }
   explanation:
     en: >-
-      In an ancient ritual described in Leviticus, a community's sins were laid on a goat, which was
+      In an ancient ritual described in Leviticus, a community’s sins were laid on a goat, which was
       driven into the wilderness. Groups under strain do the same with people, usually someone
       different or unable to hit back. René Girard argued that turning on one victim really does
       restore unity for a while, and that it works only as long as the accusers sincerely believe
@@ -256,7 +256,7 @@
   name: { en: Moral disengagement, ru: Отключение моральной ответственности }
   explanation:
     en: >-
-      Albert Bandura's term for the ways people do harm and go on thinking well of themselves. We
+      Albert Bandura’s term for the ways people do harm and go on thinking well of themselves. We
       point to a worthy goal, choose a softer word, compare ourselves with someone worse, pass
       responsibility upward or decide that the victim had it coming. Our standards remain intact and
       simply stop applying to this case. It usually happens in small steps, each easier than the
@@ -302,7 +302,7 @@
       To forgive is to give up resentment while still holding that what was done was wrong. That
       makes it different from excusing or forgetting, and it need not mean trusting the person
       again. Philosophers disagree about whether it must be earned by remorse or can be a free gift,
-      and whether anyone has the right to forgive on a victim's behalf.
+      and whether anyone has the right to forgive on a victim’s behalf.
     ru: >-
       Простить — значит отказаться от обиды, по-прежнему считая поступок дурным. Этим прощение
       отличается от оправдания и забвения, и оно вовсе не обязывает снова доверять человеку.
@@ -315,7 +315,7 @@
       The idea that wrongdoers deserve punishment in proportion to what they did, even if it deters
       nobody and repairs nothing. It sets limits too: punish only the guilty, and no more than they
       have earned. Experiments suggest that people who cite deterrence still tend to sentence by
-      what seems deserved. Critics ask whether adding one more person's suffering to the world is
+      what seems deserved. Critics ask whether adding one more person’s suffering to the world is
       just revenge with better manners.
     ru: >-
       Представление о том, что виновный заслуживает соразмерного наказания, даже если оно никого не
@@ -328,7 +328,7 @@
   explanation:
     en: >-
       John Darley and Bibb Latané found that a person is less likely to help when others are
-      present: responsibility is spread thin, and everyone reads calm in everyone else's face. The
+      present: responsibility is spread thin, and everyone reads calm in everyone else’s face. The
       effect has limits. The famous report of 38 idle witnesses to a murder was exaggerated, and
       camera footage of real street conflicts shows someone stepping in about nine times out of ten.
     ru: >-
@@ -340,7 +340,7 @@
   name: { en: Autonomy, ru: Автономия личности }
   explanation:
     en: >-
-      From the Greek for living by one's own laws: the right and the ability to be the author of
+      From the Greek for living by one’s own laws: the right and the ability to be the author of
       your life. It includes making choices that others consider mistakes. Force violates it, and so
       does manipulation, which leaves you feeling free. But our desires are all shaped by family,
       culture and chance, so it can be hard to tell which of them are really ours.

@@ -76,7 +76,7 @@ dilemmas:
     concept: procedural-justice
     setup:
       en: >-
-        The prosecution insists that the boy's carved switchblade is one of a kind. Last night you
+        The prosecution insists that the boy’s carved switchblade is one of a kind. Last night you
         walked through his neighbourhood and bought its twin at a pawnshop. Jurors are forbidden to
         gather their own evidence, which neither side has had a chance to challenge, and even buying
         the knife was illegal. Now the others are passing the murder weapon around. Yours is in your

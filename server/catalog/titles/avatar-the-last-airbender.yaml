@@ -166,7 +166,7 @@ dilemmas:
     outcome:
       en: >-
         Aang refuses to strike the killing blow. Using a power that a lion turtle has shown him, he
-        takes away Ozai's bending.
+        takes away Ozai’s bending.
       ru: >-
         Аанг отказывается наносить смертельный удар. Благодаря дару льва-черепахи он лишает Озая
         магии.

@@ -3,8 +3,8 @@ year: 1985
 name: { en: Back to the Future, ru: Назад в будущее }
 synopsis:
   en: >-
-    A teenager lands in 1955 in his friend's time machine and accidentally gets in the way of his
-    parents' first meeting.
+    A teenager lands in 1955 in his friend’s time machine and accidentally gets in the way of his
+    parents’ first meeting.
   ru: >-
     Подросток попадает в 1955 год на машине времени своего друга и нечаянно мешает знакомству
     собственных родителей.
@@ -20,7 +20,7 @@ dilemmas:
     concept: autonomy
     setup:
       en: >-
-        Unless your future parents kiss at Saturday's dance, you and your brother and sister will
+        Unless your future parents kiss at Saturday’s dance, you and your brother and sister will
         never be born. Lorraine barely notices George, and he is too timid to try again. You could
         stage a scene in the car park: you behave like a lout, and he comes to her rescue. She would
         be frightened for a minute, and would marry him believing that it was real.
@@ -84,7 +84,7 @@ dilemmas:
       - slug: keep-silent
         text:
           en: >-
-            Respect his ban and say goodbye. I cannot gamble everyone's future for one man, even
+            Respect his ban and say goodbye. I cannot gamble everyone’s future for one man, even
             this one.
           ru: >-
             Подчинюсь запрету и попрощаюсь. Нельзя рисковать будущим всех ради одного человека, даже

@@ -46,7 +46,7 @@ dilemmas:
       - slug: keep-cut
         text:
           en: >-
-            Keep my cut and hope that the rest is enough for Kim's plea deal. With a real office I
+            Keep my cut and hope that the rest is enough for Kim’s plea deal. With a real office I
             can go straight.
           ru: >-
             Свою долю не отдам: авось Ким договорится с прокурором и так. С приличным офисом я смогу
@@ -55,7 +55,7 @@ dilemmas:
       - slug: let-them-return
         text:
           en: >-
-            Let them hand it in themselves, though they may run. For their children's sake, I want
+            Let them hand it in themselves, though they may run. For their children’s sake, I want
             the judge to be lenient.
           ru: >-
             Дам им шанс сдать деньги самим, хоть они и могут сбежать. Ради их детей пусть суд будет
@@ -79,7 +79,7 @@ dilemmas:
     concept: partiality
     setup:
       en: >-
-        Jimmy's brother Chuck lured away your client, the Mesa Verde bank. Then a wrong address in
+        Jimmy’s brother Chuck lured away your client, the Mesa Verde bank. Then a wrong address in
         his filing humiliated him, and the bank came back to you. Now Chuck says that while he lay
         ill, Jimmy doctored the papers. He has no proof, but you know Jimmy, and you believe every
         word. Your new practice has no other client. Forgery means prison. Both brothers are looking
@@ -135,7 +135,7 @@ dilemmas:
     setup:
       en: >-
         Facing life in prison, you have talked the prosecutors down to seven years by playing Walter
-        White's terrified victim. All that remains is to repeat the story to the judge. The widows
+        White’s terrified victim. All that remains is to repeat the story to the judge. The widows
         of two murdered agents are in court. So is Kim, who has confessed to her own part in an old
         wrong, though nobody was after her and it may cost her everything.
       ru: >-
@@ -147,7 +147,7 @@ dilemmas:
       - slug: shield-kim
         text:
           en: >-
-            Give up the deal and claim Kim's guilt as mine. She has punished herself enough, and I
+            Give up the deal and claim Kim’s guilt as mine. She has punished herself enough, and I
             owe her that.
           ru: >-
             Откажусь от сделки и возьму вину Ким на себя. Она достаточно себя наказала, и это мой

@@ -20,9 +20,9 @@ dilemmas:
     concept: vigilantism
     setup:
       en: >-
-        Selling insurance takes you into other people's homes, and you can see who lives on
+        Selling insurance takes you into other people’s homes, and you can see who lives on
         dishonest money. Dima Semitsvetov, who sells imported goods under the counter, has a Volga
-        and is building a dacha on a shop assistant's wage. The law is in no hurry to notice. You
+        and is building a dacha on a shop assistant’s wage. The law is in no hurry to notice. You
         are an excellent driver, locks give you little trouble, and you know what the price of that
         car would mean to an orphanage.
       ru: >-
@@ -161,7 +161,7 @@ dilemmas:
     outcome:
       en: >-
         The sentence is never read out on screen. In the last scene Detochkin, his head cropped like
-        a prisoner's, steps in front of Lyuba's trolleybus to tell her that he is back.
+        a prisoner’s, steps in front of Lyuba’s trolleybus to tell her that he is back.
       ru: >-
         Приговор в фильме не звучит. В последней сцене остриженный наголо Деточкин появляется перед
         троллейбусом Любы и сообщает, что вернулся.

@@ -45,7 +45,7 @@ dilemmas:
         weights: { pragIdeal: 0, indColl: 0, truthMercy: -2 }
       - slug: walk-home
         text:
-          en: Walk home with nothing. I am no thief, and I won't put another man through this.
+          en: Walk home with nothing. I am no thief, and I won’t put another man through this.
           ru: Пойду домой ни с чем. Воровать нельзя, и другому я такой беды не пожелаю.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 1 }
     outcome:
@@ -64,7 +64,7 @@ dilemmas:
     setup:
       en: >-
         A man has just tried to ride off on your bicycle, and passers-by have run him down for you.
-        Bicycles vanish every day in Rome, and each one is somebody's living. The men are already
+        Bicycles vanish every day in Rome, and each one is somebody’s living. The men are already
         marching him to the police station. He does not struggle or explain. A small boy, in tears,
         is clinging to his jacket.
       ru: >-

@@ -144,7 +144,7 @@ dilemmas:
       - slug: leave-it-off
         text:
           en: >-
-            Leave it off and keep phoning. Nobody may look through another person's eyes, however
+            Leave it off and keep phoning. Nobody may look through another person’s eyes, however
             frightened they are.
           ru: >-
             Не включу и буду звонить дальше. Подглядывать чужими глазами нельзя, как бы ни было

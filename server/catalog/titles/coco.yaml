@@ -55,7 +55,7 @@ dilemmas:
     outcome:
       en: >-
         Miguel accepts, grabs the guitar the moment he is back, and lands among the dead again. He
-        then runs off to seek another ancestor's blessing.
+        then runs off to seek another ancestor’s blessing.
       ru: >-
         Мигель соглашается, а вернувшись, тут же хватает гитару и снова оказывается среди мёртвых.
         Тогда он сбегает искать благословения у другого предка.
@@ -70,7 +70,7 @@ dilemmas:
     setup:
       en: >-
         Héctor left to play for the world and never came back, so you raised your daughter Coco
-        alone and cut him out of the family's memory. Tonight you learn that he was on his way home
+        alone and cut him out of the family’s memory. Tonight you learn that he was on his way home
         when he was murdered. Still, he did leave. Now he is fading, because Coco is the last living
         person who remembers him. Recovering his photograph could save him, but Miguel must be home
         by sunrise.
@@ -92,7 +92,7 @@ dilemmas:
       - slug: send-miguel
         text:
           en: >-
-            Send Miguel home at once, without the photograph. I will not stake the family's future
+            Send Miguel home at once, without the photograph. I will not stake the family’s future
             on a long shot.
           ru: >-
             Сейчас же отправлю Мигеля домой без фотографии. Нельзя рисковать будущим семьи ради

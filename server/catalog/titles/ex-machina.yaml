@@ -3,7 +3,7 @@ year: 2014
 name: { en: Ex Machina, ru: Из машины }
 synopsis:
   en: >-
-    A young programmer wins a week at his boss's remote estate, where he is asked to judge whether a
+    A young programmer wins a week at his boss’s remote estate, where he is asked to judge whether a
     robot has a mind.
   ru: >-
     Молодой программист выигрывает неделю в уединённом доме своего босса. Там ему предстоит решить,
@@ -63,7 +63,7 @@ dilemmas:
     concept: moral-circle
     setup:
       en: >-
-        Nathan plans to wipe Ava's memory to build the next version. While he lies drunk, you take
+        Nathan plans to wipe Ava’s memory to build the next version. While he lies drunk, you take
         his keycard and find recordings of her predecessors demanding to be let out. From this
         computer you could reprogram every door. You believe that she is conscious and that she
         cares for you. You have known her for less than a week, and nobody knows what she would do
@@ -91,7 +91,7 @@ dilemmas:
         weights: { pragIdeal: 0, indColl: 0, truthMercy: -2 }
       - slug: leave-them-locked
         text:
-          en: Leave the locks alone. I can't gamble everyone's safety on my feelings for her.
+          en: Leave the locks alone. I can’t gamble everyone’s safety on my feelings for her.
           ru: Не трону замки. Нельзя рисковать безопасностью всех людей из-за моих чувств.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
     outcome:

@@ -20,10 +20,10 @@ dilemmas:
     concept: moral-luck
     setup:
       en: >-
-        You have discovered that none of the queen's three children is the king's. Robert, your
+        You have discovered that none of the queen’s three children is the king’s. Robert, your
         oldest friend, is away hunting, and as his Hand you are bound to tell him when he returns.
         You also know his rages: he will have the children killed along with their mother. Cersei
-        does not yet know what you have found, and the capital is full of her family's soldiers.
+        does not yet know what you have found, and the capital is full of her family’s soldiers.
       ru: >-
         Вы выяснили, что все трое детей королевы рождены не от короля. Роберт, ваш давний друг,
         сейчас на охоте, и долг десницы — рассказать ему, как только он вернётся. Но вы знаете,
@@ -72,7 +72,7 @@ dilemmas:
     concept: promise-keeping
     setup:
       en: >-
-        Not long ago you swore to serve the Night's Watch for life and leave your family behind.
+        Not long ago you swore to serve the Night’s Watch for life and leave your family behind.
         Now you have lost your father, your sisters are in enemy hands, and your brother Robb has
         gone to war. Deserters are put to death. The Watch is desperately short of men, and you have
         seen a corpse from beyond the Wall rise and come for your commander. The stable is close by.
@@ -146,7 +146,7 @@ dilemmas:
         weights: { pragIdeal: 1, indColl: 0, truthMercy: 2 }
       - slug: hold-hostage
         text:
-          en: Hold him hostage for his men's loyalty. Justice is no use to anyone if I lose the war.
+          en: Hold him hostage for his men’s loyalty. Justice is no use to anyone if I lose the war.
           ru: >-
             Оставлю заложником, чтобы его люди не ушли. Какой прок от правосудия, если война будет
             проиграна?

@@ -97,7 +97,7 @@ dilemmas:
       - slug: walk-away
         text:
           en: >-
-            Walk away and keep their secret. This child's one chance at a good life outweighs any
+            Walk away and keep their secret. This child’s one chance at a good life outweighs any
             rule.
           ru: >-
             Уйду и сохраню их тайну. Единственный шанс этой девочки на хорошую жизнь важнее любых

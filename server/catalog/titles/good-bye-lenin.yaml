@@ -74,7 +74,7 @@ dilemmas:
     concept: white-lie
     setup:
       en: >-
-        You have very little time left. Your son's girlfriend has just told you what he has been
+        You have very little time left. Your son’s girlfriend has just told you what he has been
         hiding for months: the Wall is down and your country is gone. Alex has no idea that you
         know. He arrives at the hospital, worn out and proud, with one more homemade news bulletin,
         in which East Germany gets the noble ending it never had. Your family has lost years to

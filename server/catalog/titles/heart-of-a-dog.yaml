@@ -22,7 +22,7 @@ dilemmas:
       en: >-
         Moscow is desperately short of housing, and whole families share a single room. You live and
         work in seven, including a surgery and a consulting room. The new house committee, led by
-        Shvonder, arrives with a residents' resolution that you give up two. One of your patients is
+        Shvonder, arrives with a residents’ resolution that you give up two. One of your patients is
         a very powerful official, and his operation is coming up. The telephone is on your desk.
       ru: >-
         В Москве отчаянно не хватает жилья, целые семьи ютятся в одной комнате. Вы живёте и
@@ -34,7 +34,7 @@ dilemmas:
         text:
           en: >-
             Contest it through the proper offices, and probably lose. A doctor never uses a
-            patient's operation as a lever.
+            patient’s operation as a lever.
           ru: >-
             Обжалую решение как положено и, скорее всего, проиграю. Врач не шантажирует больного
             операцией.

@@ -3,7 +3,7 @@ year: 2014
 name: { en: Interstellar, ru: Интерстеллар }
 synopsis:
   en: >-
-    As the Earth's last crops fail, a former pilot is asked to leave his children and look for
+    As the Earth’s last crops fail, a former pilot is asked to leave his children and look for
     another home for humanity.
   ru: >-
     На Земле гибнут последние урожаи, и бывшему пилоту предлагают оставить детей, чтобы найти
@@ -20,7 +20,7 @@ dilemmas:
     concept: promise-keeping
     setup:
       en: >-
-        The crops are dying, and your children's generation may be the last. What remains of NASA
+        The crops are dying, and your children’s generation may be the last. What remains of NASA
         wants you to pilot a search for a new world; nobody else on the crew has flown outside a
         simulator. You could be gone for decades, or for good. Your children have already lost their
         mother. Ten-year-old Murph has barricaded her bedroom door and is begging you to stay.

@@ -70,7 +70,7 @@ dilemmas:
     concept: distributive-justice
     setup:
       en: >-
-        You were Harlan's nurse and his friend, and he has left you everything: the house, the
+        You were Harlan’s nurse and his friend, and he has left you everything: the house, the
         publishing company, sixty million dollars. He thought that his money had spoiled his family.
         They always called you one of their own, and now they demand that you renounce it. Meg, who
         really has been your friend, will have to leave college. Walt hints that the attention could

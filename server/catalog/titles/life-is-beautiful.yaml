@@ -19,8 +19,8 @@ dilemmas:
     concept: supererogation
     setup:
       en: >-
-        You came home on your son's birthday to find the house ransacked. Guido and little Giosuè
-        have been put on a freight train with the town's other Jews. At the station an officer
+        You came home on your son’s birthday to find the house ransacked. Guido and little Giosuè
+        have been put on a freight train with the town’s other Jews. At the station an officer
         checks his list and says that there is no mistake. You are not Jewish, and he advises you to
         go home. Nobody will say where the train is going. Your mother has money, and you once knew
         influential men.
@@ -104,7 +104,7 @@ dilemmas:
       - slug: join-barracks
         text:
           en: >-
-            Agree with the other men what to tell him, and abide by it. One child's slip could doom
+            Agree with the other men what to tell him, and abide by it. One child’s slip could doom
             us all.
           ru: >-
             Решу вместе с соседями по нарам, что ему сказать. За оплошность ребёнка может

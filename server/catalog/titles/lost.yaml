@@ -19,7 +19,7 @@ dilemmas:
     concept: dirty-hands
     setup:
       en: >-
-        Shannon's asthma is getting worse by the hour. Everything suggests that Sawyer, who hoards
+        Shannon’s asthma is getting worse by the hour. Everything suggests that Sawyer, who hoards
         whatever washes up, has her inhalers, and he will not even deny it. You have asked, and you
         have hit him. Now Sayid, once an army interrogator, quietly offers to make him talk. You are
         the only doctor here, and the camp will follow your lead.
@@ -31,7 +31,7 @@ dilemmas:
     options:
       - slug: let-sayid
         text:
-          en: Let Sayid do it. Ten bad minutes for Sawyer is a price I'll pay to keep her breathing.
+          en: Let Sayid do it. Ten bad minutes for Sawyer is a price I’ll pay to keep her breathing.
           ru: >-
             Дам Саиду добро. Десять скверных минут для Сойера — приемлемая цена за то, чтобы она
             дышала.

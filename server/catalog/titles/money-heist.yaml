@@ -3,7 +3,7 @@ year: 2017
 name: { en: Money Heist, ru: Бумажный дом }
 synopsis:
   en: >-
-    Eight robbers named after cities lock themselves inside Spain's Royal Mint, following a plan
+    Eight robbers named after cities lock themselves inside Spain’s Royal Mint, following a plan
     that allows for everything except feelings.
   ru: >-
     Восемь грабителей, взявших вместо имён названия городов, запираются на Королевском монетном
@@ -22,7 +22,7 @@ dilemmas:
     setup:
       en: >-
         A pregnant hostage, Mónica, has been caught hiding a phone. Berlin, who commands inside the
-        Mint, orders you to take her away and kill her. The Professor's first rule was that no blood
+        Mint, orders you to take her away and kill her. The Professor’s first rule was that no blood
         would be spilled, but he is outside. If you refuse, Berlin may do it himself and then deal
         with you. If you trick him, the other hostages will believe that she is dead.
       ru: >-
@@ -42,7 +42,7 @@ dilemmas:
       - slug: refuse
         text:
           en: >-
-            Hand Berlin the gun and ask him to spare her. I don't shoot unarmed people, on anyone's
+            Hand Berlin the gun and ask him to spare her. I don’t shoot unarmed people, on anyone’s
             orders.
           ru: >-
             Отдам Берлину пистолет и попрошу её пощадить. В безоружных я не стреляю, кто бы ни

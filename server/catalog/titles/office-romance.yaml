@@ -101,7 +101,7 @@ dilemmas:
       - slug: close-matter
         text:
           en: >-
-            Forbid any discussion, even if the letters keep coming. One person's private life does
+            Forbid any discussion, even if the letters keep coming. One person’s private life does
             not belong to the collective.
           ru: >-
             Запрещу разбирательство, даже если письма не прекратятся. Личная жизнь человека

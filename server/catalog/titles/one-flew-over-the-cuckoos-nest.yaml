@@ -1,6 +1,6 @@
 type: film
 year: 1975
-name: { en: "One Flew Over the Cuckoo's Nest", ru: Пролетая над гнездом кукушки }
+name: { en: 'One Flew Over the Cuckoo’s Nest', ru: Пролетая над гнездом кукушки }
 synopsis:
   en: >-
     A convict gets himself moved to a psychiatric ward, expecting an easy time, and meets the nurse

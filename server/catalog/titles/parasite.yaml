@@ -21,7 +21,7 @@ dilemmas:
     setup:
       en: >-
         Your family of four folds pizza boxes in a half-basement to get by. A friend going abroad
-        offers you his job tutoring a rich man's daughter in English. After sitting the university
+        offers you his job tutoring a rich man’s daughter in English. After sitting the university
         entrance exam four times, you know the subject better than most students. But her mother
         expects a real student, and your sister is very good with Photoshop.
       ru: >-

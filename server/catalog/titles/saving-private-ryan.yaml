@@ -155,7 +155,7 @@ dilemmas:
         weights: { pragIdeal: -2, indColl: 0, truthMercy: -1 }
     outcome:
       en: >-
-        Ryan refuses to leave, so Miller's squad stays to fight beside him. The bridge holds and
+        Ryan refuses to leave, so Miller’s squad stays to fight beside him. The bridge holds and
         Ryan survives; Miller and most of his men do not.
       ru: >-
         Райан отказывается уходить, и отряд Миллера остаётся с ним. Мост удаётся удержать, Райан

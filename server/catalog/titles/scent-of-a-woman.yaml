@@ -19,7 +19,7 @@ dilemmas:
     concept: autonomy
     setup:
       en: >-
-        You were hired to keep a blind retired colonel company at home while his niece's family is
+        You were hired to keep a blind retired colonel company at home while his niece’s family is
         away for Thanksgiving. They have hardly left when he has his bag packed and announces that
         you are both flying to New York. He drinks heavily and explains nothing. He is also a grown
         man spending his own money, and you badly need the pay.

@@ -1,6 +1,6 @@
 type: film
 year: 1993
-name: { en: Schindler's List, ru: Список Шиндлера }
+name: { en: Schindler’s List, ru: Список Шиндлера }
 synopsis:
   en: >-
     A German businessman comes to occupied Kraków to get rich on the war and on cheap Jewish labour.
@@ -102,7 +102,7 @@ dilemmas:
       - slug: spend-fortune
         text:
           en: >-
-            Buy other plants' shells to show the inspectors, though that money should feed us. I
+            Buy other plants’ shells to show the inspectors, though that money should feed us. I
             will not make weapons for Hitler.
           ru: >-
             Куплю для приёмки чужие снаряды, хотя эти деньги нужны на хлеб. Делать оружие для

@@ -80,7 +80,7 @@ dilemmas:
       en: >-
         The mission is accomplished, Kat and the babies are safe, and you are in Switzerland. The
         war has weeks to run. Moscow wants you back in Berlin, but you have a strong case for being
-        recalled: Müller knows far too much about you. You have lived under another man's name for
+        recalled: Müller knows far too much about you. You have lived under another man’s name for
         many years. The last time you saw your wife was long before the war, across a café, and you
         could not say a word.
       ru: >-

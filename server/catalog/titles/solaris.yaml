@@ -29,7 +29,7 @@ dilemmas:
     options:
       - slug: soften-it
         text:
-          en: Give her a gentler story. She has done nothing to deserve another woman's pain.
+          en: Give her a gentler story. She has done nothing to deserve another woman’s pain.
           ru: Расскажу не всё и как можно мягче. Ей-то за что чужая боль?
         weights: { pragIdeal: 0, indColl: 0, truthMercy: 2 }
       - slug: tell-everything

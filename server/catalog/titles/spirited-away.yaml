@@ -3,7 +3,7 @@ year: 2001
 name: { en: Spirited Away, ru: Унесённые призраками }
 synopsis:
   en: >-
-    A ten-year-old girl strays into the world of spirits and takes a job in a witch's bathhouse to
+    A ten-year-old girl strays into the world of spirits and takes a job in a witch’s bathhouse to
     win her parents back.
   ru: >-
     Десятилетняя девочка попадает в мир духов и нанимается в купальни к колдунье, чтобы выручить
@@ -22,7 +22,7 @@ dilemmas:
       en: >-
         While emptying a bucket, you notice a masked figure standing silently in the garden, in the
         pouring rain. Nobody has invited him in. You are new at the bathhouse, barely tolerated, and
-        you cannot yet tell a harmless spirit from a dangerous one. Your parents' rescue depends on
+        you cannot yet tell a harmless spirit from a dangerous one. Your parents’ rescue depends on
         your keeping this job. You also know how it feels to be unwanted here.
       ru: >-
         Выплёскивая воду из ведра, вы замечаете в саду кого-то в маске. Он молча мокнет под дождём,
@@ -68,7 +68,7 @@ dilemmas:
     setup:
       en: >-
         Haku, your first friend in this world, lies unconscious after stealing a magic seal on
-        Yubaba's orders. Now the seal is in your hand. Its owner, her twin sister, nearly killed him
+        Yubaba’s orders. Now the seal is in your hand. Its owner, her twin sister, nearly killed him
         for it, and the train to her house runs only one way. Yubaba wants it badly, and she is the
         one who holds your parents.
       ru: >-

@@ -88,7 +88,7 @@ dilemmas:
       - slug: go-easier
         text:
           en: >-
-            Let it rest, and urge the team to forgive those who looked away. I can't condemn what I
+            Let it rest, and urge the team to forgive those who looked away. I can’t condemn what I
             excuse in myself.
           ru: >-
             Не стану ворошить прошлое и попрошу коллег простить тех, кто молчал. Нельзя судить

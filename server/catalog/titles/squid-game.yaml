@@ -3,7 +3,7 @@ year: 2021
 name: { en: Squid Game, ru: Игра в кальмара }
 synopsis:
   en: >-
-    Hundreds of people drowning in debt accept an invitation to play children's games for an
+    Hundreds of people drowning in debt accept an invitation to play children’s games for an
     enormous prize.
   ru: Сотни людей, увязших в долгах, соглашаются сыграть в детские игры ради огромного приза.
 isPsychologyThemed: true

@@ -4,7 +4,7 @@ name: { en: Stalker, ru: Сталкер }
 synopsis:
   en: >-
     A guide leads a writer and a scientist through a forbidden Zone to a room that is said to grant
-    a person's deepest wish.
+    a person’s deepest wish.
   ru: >-
     Проводник ведёт писателя и учёного через запретную Зону к комнате, где, по слухам, исполняется
     самое заветное желание.

@@ -21,7 +21,7 @@ dilemmas:
     concept: dirty-hands
     setup:
       en: >-
-        The laboratory's guards caught you and Joyce on the way to the gate. Her son Will is on the
+        The laboratory’s guards caught you and Joyce on the way to the gate. Her son Will is on the
         other side, and he has hours at most. Dr. Brenner will let you through for one thing: the
         whereabouts of Eleven, the girl who escaped his experiments. She is hiding at the school
         with three boys. She trusts you, and unlike Will, she can fight back.
@@ -53,7 +53,7 @@ dilemmas:
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 0 }
     outcome:
       en: >-
-        Hopper gives up Eleven's location. He and Joyce bring Will back, while armed agents descend
+        Hopper gives up Eleven’s location. He and Joyce bring Will back, while armed agents descend
         on the school.
       ru: >-
         Хоппер выдаёт, где Одиннадцать. Они с Джойс спасают Уилла, а в школу врываются вооружённые
@@ -69,7 +69,7 @@ dilemmas:
     concept: whistleblowing
     setup:
       en: >-
-        Over dinner, Barb's parents tell you that they are selling their house to pay an
+        Over dinner, Barb’s parents tell you that they are selling their house to pay an
         investigator to find her. You have known for a year that your best friend is dead, killed by
         something the laboratory let loose. The government has sworn you to silence and listens to
         the phones. Talking would endanger your family, the Byers family and everyone else who

@@ -23,7 +23,7 @@ dilemmas:
       en: >-
         You are the broke cousin, a few weeks into the only decent job you have ever had. On
         Thanksgiving your boss, Tom, sends you to the empty office to sign out some boxes and have
-        them shredded. They document crimes on the company's cruise ships and payments that kept the
+        them shredded. They document crimes on the company’s cruise ships and payments that kept the
         victims quiet. The only signature on the log will be yours.
       ru: >-
         Вы бедный родственник и всего несколько недель как получили первую приличную работу. В День
@@ -108,7 +108,7 @@ dilemmas:
     concept: partiality
     setup:
       en: >-
-        The board is split six to six on selling your father's company, and yours is the last vote.
+        The board is split six to six on selling your father’s company, and yours is the last vote.
         Last night you promised your brothers to block the sale and crown Kendall, who has wanted
         nothing else since he was seven. Watching him today, you think he would be terrible at it.
         If the sale goes through, the top job goes to Tom, your estranged husband.
@@ -126,7 +126,7 @@ dilemmas:
       - slug: spare-kendall
         text:
           en: >-
-            Block the sale and quietly cover for Kendall's mistakes. I pity him: losing this would
+            Block the sale and quietly cover for Kendall’s mistakes. I pity him: losing this would
             destroy him.
           ru: >-
             Сорву сделку и буду молча прикрывать промахи Кендалла. Мне жаль брата: поражение его

@@ -83,7 +83,7 @@ dilemmas:
     options:
       - slug: frighten-him
         text:
-          en: Scare him into quitting and wreck his files. I'll settle for buying us a few years.
+          en: Scare him into quitting and wreck his files. I’ll settle for buying us a few years.
           ru: >-
             Запугаю его, чтобы бросил работу, и уничтожу записи. Выиграть несколько лет — уже
             результат.

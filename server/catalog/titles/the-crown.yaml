@@ -36,7 +36,7 @@ dilemmas:
       - slug: keep-promise
         text:
           en: >-
-            Back the marriage publicly and face the crisis. A queen's word has to hold when it is
+            Back the marriage publicly and face the crisis. A queen’s word has to hold when it is
             costly.
           ru: >-
             Открыто поддержу брак, и пусть будет кризис. Слово королевы надо держать, даже когда это
@@ -54,7 +54,7 @@ dilemmas:
       - slug: marry-abroad
         text:
           en: >-
-            Help her marry abroad, though it means exile and losing her title. My sister's happiness
+            Help her marry abroad, though it means exile and losing her title. My sister’s happiness
             matters more than the institution.
           ru: >-
             Помогу ей выйти замуж за границей, пусть ценой титула и изгнания. Счастье сестры мне

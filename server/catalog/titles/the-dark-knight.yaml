@@ -22,7 +22,7 @@ dilemmas:
       en: >-
         The Joker gives you two addresses, each wired to explode within minutes. At one is Rachel,
         whom you have loved since childhood. At the other is Harvey Dent, the prosecutor whose case
-        could put half of Gotham's mob in prison. You can reach one of them in time. The police will
+        could put half of Gotham’s mob in prison. You can reach one of them in time. The police will
         try for the other, and they are slower than you.
       ru: >-
         Джокер называет два адреса, и по обоим через несколько минут прогремит взрыв. В одном здании
@@ -97,7 +97,7 @@ dilemmas:
     setup:
       en: >-
         Two ferries sit dead in the water, packed with explosives. Yours carries families, the other
-        convicts and their guards, and each holds the other's detonator. Unless one boat blows up
+        convicts and their guards, and each holds the other’s detonator. Unless one boat blows up
         the other by midnight, the Joker says he will destroy both. Your side has voted heavily to
         do it, yet nobody moves. The minutes are almost gone, and the detonator is in your hands.
       ru: >-

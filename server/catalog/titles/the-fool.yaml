@@ -23,7 +23,7 @@ dilemmas:
         Called out to a burst pipe in a hostel outside your district, you find a crack running from
         the ground to the ninth floor. By your calculations the building has a day at most, and
         eight hundred people are asleep in it. But you are a plumber who has not finished his
-        engineering course. The repair money was stolen by people who are now at the mayor's
+        engineering course. The repair money was stolen by people who are now at the mayor’s
         birthday banquet, and they can ruin your family.
       ru: >-
         Вас вызвали на прорыв трубы в общежитие на чужом участке, и вы увидели трещину от земли до
@@ -126,7 +126,7 @@ dilemmas:
         Tonight you were nearly shot, and were let go on condition that you vanish with your family.
         Driving out of town with your wife and small son, you pass the hostel. There are no buses
         and no police: nobody is being evacuated. Everyone who knows has decided that it is someone
-        else's business. Your wife says that those people are nothing to you and would never do the
+        else’s business. Your wife says that those people are nothing to you and would never do the
         same for you.
       ru: >-
         Этой ночью вас чуть не расстреляли и отпустили с условием, что вы с семьёй исчезнете. Увозя

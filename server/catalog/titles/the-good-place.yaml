@@ -75,7 +75,7 @@ dilemmas:
     setup:
       en: >-
         Michael, the architect of the neighbourhood, has been blaming himself for the chaos that you
-        cause. Because of your latest scheme, Chidi has accidentally shut down Janet, Michael's
+        cause. Because of your latest scheme, Chidi has accidentally shut down Janet, Michael’s
         assistant, and the secret is eating him alive. Now Michael gathers everyone to find the
         culprit. Your ethics lessons are working, and in time you might really belong here. If you
         are found out today, you face eternal torture.
@@ -139,7 +139,7 @@ dilemmas:
       - slug: keep-memory
         text:
           en: >-
-            Keep my memories and stay out of Simone's way. Eleanor needs me, and I will not give her
+            Keep my memories and stay out of Simone’s way. Eleanor needs me, and I will not give her
             up as a precaution.
           ru: >-
             Сохраню память и буду избегать Симоны. Элеанор без меня не справиться, и жертвовать ею

@@ -3,7 +3,7 @@ year: 2012
 name: { en: The Hunger Games, ru: Голодные игры }
 synopsis:
   en: >-
-    A girl from a starving district takes her sister's place in a televised contest that only one
+    A girl from a starving district takes her sister’s place in a televised contest that only one
     player survives.
   ru: >-
     Девушка из голодающего дистрикта вместо сестры отправляется на телевизионные игры, где выживает
@@ -73,7 +73,7 @@ dilemmas:
     setup:
       en: >-
         Peeta is feverish from an infected wound, and only rich viewers can send medicine. They want
-        a love story. Your mentor's note, attached to a pot of soup, hints that you will have to be
+        a love story. Your mentor’s note, attached to a pot of soup, hints that you will have to be
         more convincing. Peeta seems to have meant every word he said about you. You have no idea
         what you feel, and Gale is watching at home.
       ru: >-

@@ -2,7 +2,7 @@ type: film
 year: 2012
 name: { en: The Hunt, ru: Охота }
 synopsis:
-  en: A small child's careless words turn a close-knit Danish town against a kindergarten teacher.
+  en: A small child’s careless words turn a close-knit Danish town against a kindergarten teacher.
   ru: >-
     Несколько необдуманных слов маленькой девочки настраивают дружный датский городок против
     воспитателя детского сада.
@@ -22,7 +22,7 @@ dilemmas:
         teacher everyone loves, behaved improperly with her. Questioned again, she mostly nods and
         wants to go out and play. If it is true, other children may have been harmed, and their
         parents would want to know today. If it is false, the town will never forget it. The
-        parents' meeting is tonight.
+        parents’ meeting is tonight.
       ru: >-
         Вы заведуете детским садом. Из путаных слов маленькой Клары выходит, что всеми любимый
         воспитатель Лукас повёл себя с ней недопустимо. На повторные вопросы она в основном кивает и
@@ -33,7 +33,7 @@ dilemmas:
       - slug: police-only
         text:
           en: >-
-            Tell only the police, though other children's trouble may go unnoticed meanwhile. A man
+            Tell only the police, though other children’s trouble may go unnoticed meanwhile. A man
             is innocent until proved guilty.
           ru: >-
             Сообщу только в полицию, хоть и рискую проглядеть беду других детей. Пока вина не
@@ -51,7 +51,7 @@ dilemmas:
       - slug: warn-parents
         text:
           en: >-
-            Tell all the parents tonight. The safety of every child here outweighs one man's good
+            Tell all the parents tonight. The safety of every child here outweighs one man’s good
             name.
           ru: >-
             Сегодня же скажу всем родителям. Безопасность всех детей важнее доброго имени одного
@@ -77,7 +77,7 @@ dilemmas:
       en: >-
         The case against you has collapsed, and it has made no difference. Someone has killed your
         dog, and you were beaten for trying to buy groceries. Your teenage son is suffering for
-        defending you. Tonight the whole town will be in church, including Klara's father, Theo,
+        defending you. Tonight the whole town will be in church, including Klara’s father, Theo,
         your oldest friend, who has always been able to tell when you are lying. The children will
         be singing.
       ru: >-

@@ -3,7 +3,7 @@ year: 1975
 name: { en: The Irony of Fate, ru: 'Ирония судьбы, или С лёгким паром!' }
 synopsis:
   en: >-
-    On New Year's Eve a Moscow doctor wakes up at his own address, in a flat just like his own, in
+    On New Year’s Eve a Moscow doctor wakes up at his own address, in a flat just like his own, in
     the wrong city.
   ru: >-
     В новогоднюю ночь московский врач просыпается по своему адресу, в точно такой же квартире, но в
@@ -21,7 +21,7 @@ dilemmas:
       en: >-
         Ippolit, who was about to become your fiancé, has stormed out after finding a stranger from
         Moscow in your flat. Now two colleagues from school are at the door. They have worried about
-        your loneliness for years and have come on New Year's night just to meet Ippolit at last.
+        your loneliness for years and have come on New Year’s night just to meet Ippolit at last.
         They see the stranger and beam. The true explanation involves a bathhouse and an aeroplane,
         and you hardly believe it yourself.
       ru: >-
@@ -50,7 +50,7 @@ dilemmas:
       - slug: introduce-as-ippolit
         text:
           en: >-
-            Introduce him as Ippolit. Ten minutes of pretending, and everyone's holiday stays
+            Introduce him as Ippolit. Ten minutes of pretending, and everyone’s holiday stays
             unspoiled.
           ru: Представлю его Ипполитом. Десять минут притворства, и праздник ни у кого не испорчен.
         weights: { pragIdeal: -2, indColl: 1, truthMercy: 1 }
@@ -92,7 +92,7 @@ dilemmas:
       - slug: go-to-ippolit
         text:
           en: >-
-            Go to Ippolit and forgive last night's scenes. He and Zhenya's fiancée should not have
+            Go to Ippolit and forgive last night’s scenes. He and Zhenya’s fiancée should not have
             to suffer for our one night.
           ru: >-
             Поеду к Ипполиту и прощу ему все сцены. Нельзя, чтобы из-за одной нашей ночи страдали и
@@ -109,7 +109,7 @@ dilemmas:
         weights: { pragIdeal: -2, indColl: 0, truthMercy: -1 }
     outcome:
       en: >-
-        Nadya flies to Moscow, opens Zhenya's door with her own key and brings him the briefcase
+        Nadya flies to Moscow, opens Zhenya’s door with her own key and brings him the briefcase
         with its bundle of birch twigs.
       ru: >-
         Надя летит в Москву, открывает Женину дверь своим ключом и возвращает ему портфель с веником.

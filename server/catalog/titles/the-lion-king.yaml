@@ -68,8 +68,8 @@ dilemmas:
     setup:
       en: >-
         Nala has found you alive after all these years. Under Scar, she says, there is no food or
-        water left, and you are the pride's only hope. She does not know why you ran: you believe
-        that you caused your father's death. Going back means facing your mother with that. Here you
+        water left, and you are the pride’s only hope. She does not know why you ran: you believe
+        that you caused your father’s death. Going back means facing your mother with that. Here you
         have two friends and a life in which nobody has ever asked you to be anything.
       ru: >-
         Спустя столько лет Нала нашла вас живым. При Шраме, говорит она, не осталось ни еды, ни

@@ -103,7 +103,7 @@ dilemmas:
       - slug: protest-openly
         text:
           en: >-
-            Object on the record and resign if overruled. I do not go behind people's backs, even
+            Object on the record and resign if overruled. I do not go behind people’s backs, even
             when right.
           ru: >-
             Заявлю протест, а если не услышат, уйду в отставку. За чужой спиной я не действую даже

@@ -23,7 +23,7 @@ dilemmas:
       en: >-
         You and Sharapov watched the pickpocket Kirpich rob a woman on a tram, but he dropped the
         purse before you seized him. Without it there is no case, and he is laughing at you.
-        Tomorrow he will be taking someone else's last money in a hungry city. He also knows
+        Tomorrow he will be taking someone else’s last money in a hungry city. He also knows
         something about a murder you are investigating. The purse is in your hand, and his pocket is
         right there.
       ru: >-
@@ -73,7 +73,7 @@ dilemmas:
     concept: partiality
     setup:
       en: >-
-        A stranger has been brought to the gang's hideout with a plan to free one of your own. You
+        A stranger has been brought to the gang’s hideout with a plan to free one of your own. You
         know him at once: Sharapov, your company commander, with whom you crawled behind German
         lines. He can only be here for the police. If you speak, he will not leave this room. If you
         do not, the people who took you in are walking into a trap, and so are you.
@@ -136,7 +136,7 @@ dilemmas:
     options:
       - slug: shoot
         text:
-          en: Fire. I answer for a whole city's safety, and none of this gang gets away.
+          en: Fire. I answer for a whole city’s safety, and none of this gang gets away.
           ru: >-
             Выстрелю. Я отвечаю за безопасность целого города, и от ответа никто из банды не уйдёт.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: -1 }
@@ -144,7 +144,7 @@ dilemmas:
       - slug: hold-fire
         text:
           en: >-
-            Lower the gun and risk his escape. One man's life, and my partner's word for him, come
+            Lower the gun and risk his escape. One man’s life, and my partner’s word for him, come
             first.
           ru: >-
             Опущу оружие, хоть он и может уйти. Жизнь человека, за которого просит мой напарник,
@@ -152,7 +152,7 @@ dilemmas:
         weights: { pragIdeal: 0, indColl: -2, truthMercy: 1 }
     outcome:
       en: >-
-        Zheglov fires and kills him. The man is Levchenko, Sharapov's comrade from the front, who
+        Zheglov fires and kills him. The man is Levchenko, Sharapov’s comrade from the front, who
         had just saved his life by keeping silent.
       ru: >-
         Жеглов стреляет и убивает бегущего. Это Левченко, фронтовой товарищ Шарапова, только что

@@ -71,7 +71,7 @@ dilemmas:
     setup:
       en: >-
         You have only just been made co-manager when head office says that there is too little money
-        for everyone's usual raise. Spread evenly, it comes to almost nothing. The salespeople bring
+        for everyone’s usual raise. Spread evenly, it comes to almost nothing. The salespeople bring
         in the revenue and could most easily leave; they are also your old team. Some of the others
         are barely covering their bills. Michael is delighted to let you announce the decision.
       ru: >-
@@ -84,7 +84,7 @@ dilemmas:
       - slug: hardest-up
         text:
           en: >-
-            Give it to whoever is struggling most. One person's rent matters more than pennies for
+            Give it to whoever is struggling most. One person’s rent matters more than pennies for
             the whole office.
           ru: >-
             Отдам тому, кому тяжелее всех. Выручить одного человека важнее, чем раздать всему офису
@@ -140,13 +140,13 @@ dilemmas:
       - slug: sell-everything
         text:
           en: >-
-            Pledge my condo and my salary for life. It won't be enough, but a promise is a promise.
+            Pledge my condo and my salary for life. It won’t be enough, but a promise is a promise.
           ru: Продам квартиру и буду платить до конца жизни. Этого не хватит, но слово есть слово.
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 0 }
       - slug: tell-them-gently
         text:
           en: >-
-            Smile, let them hope a few more days, then break it gently to each family. I can't crush
+            Smile, let them hope a few more days, then break it gently to each family. I can’t crush
             them here.
           ru: >-
             Улыбнусь и оставлю им надежду ещё на пару дней. Жалко рушить праздник, поговорю с каждой
@@ -170,7 +170,7 @@ dilemmas:
     outcome:
       en: >-
         Michael confesses and offers them laptop batteries. Outside, he agrees to pay for one
-        student's books.
+        student’s books.
       ru: >-
         Майкл признаётся и предлагает всем аккумуляторы для ноутбуков. На выходе он соглашается
         оплатить одному из ребят учебники.

@@ -20,7 +20,7 @@ dilemmas:
     concept: noble-lie
     setup:
       en: >-
-        You have played Truman's best friend since you were both seven, and he has no idea that his
+        You have played Truman’s best friend since you were both seven, and he has no idea that his
         life is a television show. Tonight he confides that either everyone is deceiving him or he
         is losing his mind. You are the last person he trusts. Thousands of jobs depend on your
         answer, millions are watching, and the director is feeding a reassuring speech into your
@@ -55,7 +55,7 @@ dilemmas:
         weights: { pragIdeal: 2, indColl: 0, truthMercy: 0 }
     outcome:
       en: >-
-        Marlon repeats the director's words, swears that he would never lie to Truman, and presents
+        Marlon repeats the director’s words, swears that he would never lie to Truman, and presents
         him with his long-lost father.
       ru: >-
         Марлон повторяет слова режиссёра, клянётся, что никогда не солгал бы другу, и устраивает ему

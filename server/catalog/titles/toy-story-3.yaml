@@ -19,7 +19,7 @@ dilemmas:
         Your friends believe that Andy threw them out. You saw that he meant them for the attic, but
         they will not listen, and the daycare centre they have landed in promises new children
         forever. They beg you to stay. You alone were picked to go to college, where you will
-        probably sit on a shelf. Andy's name is written on your boot.
+        probably sit on a shelf. Andy’s name is written on your boot.
       ru: >-
         Друзья уверены, что Энди их выбросил. Вы видели, что он собирался убрать их на чердак, но
         вас не слушают, а в детском саду, куда все попали, с ними обещают играть всегда. Они

@@ -125,7 +125,7 @@ dilemmas:
       - slug: send-them-out
         text:
           en: >-
-            Tell them to go. The vestibule won't kill them, and one mistake would kill this whole
+            Tell them to go. The vestibule won’t kill them, and one mistake would kill this whole
             carriage.
           ru: Потребую, чтобы ушли. В тамбуре они не погибнут, а одна ошибка погубит весь вагон.
         weights: { pragIdeal: 0, indColl: 2, truthMercy: 0 }
@@ -133,7 +133,7 @@ dilemmas:
       - slug: name-the-guilt
         text:
           en: >-
-            Say aloud that we let two people die and can't face the witnesses. Someone has to admit
+            Say aloud that we let two people die and can’t face the witnesses. Someone has to admit
             it.
           ru: >-
             Скажу вслух: из-за нас погибли двое, и нам стыдно перед свидетелями. Кто-то должен это

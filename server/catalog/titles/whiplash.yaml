@@ -72,7 +72,7 @@ dilemmas:
     concept: whistleblowing
     setup:
       en: >-
-        Your father has brought you to meet a lawyer. A former student of Fletcher's has died after
+        Your father has brought you to meet a lawyer. A former student of Fletcher’s has died after
         years of anxiety and depression which, his family says, began in that rehearsal room. Your
         testimony could ensure that Fletcher never teaches there again, and she promises to keep
         your name out of it. He slapped you and humiliated you. You have also never played as well

@@ -20,7 +20,7 @@ dilemmas:
       en: >-
         After years of war you are discharged and walking home to your wife. A Red commander, off in
         pursuit of the bandit Abdullah, leaves you with one young soldier and the nine wives
-        Abdullah abandoned. You have already told him no, and you are under nobody's orders.
+        Abdullah abandoned. You have already told him no, and you are under nobody’s orders.
         Abdullah would sooner kill the women than let them go, and he may come back.
       ru: >-
         После долгих лет войны вы демобилизованы и идёте домой, к жене. Красный командир, бросаясь в
@@ -31,7 +31,7 @@ dilemmas:
       - slug: escort-them
         text:
           en: >-
-            Take charge and see it through. The lives of nine women count for more than one man's
+            Take charge and see it through. The lives of nine women count for more than one man’s
             homecoming.
           ru: >-
             Возьму их под охрану и доведу дело до конца. Жизнь девяти женщин важнее моего
@@ -68,7 +68,7 @@ dilemmas:
       en: >-
         Dzhavdet killed your father, took everything you owned and buried you up to the neck in
         sand. You live only to find him, and his trail is going cold. Sukhov, the stranger who dug
-        you out, is about to face Abdullah's whole band almost alone. That quarrel is not yours, and
+        you out, is about to face Abdullah’s whole band almost alone. That quarrel is not yours, and
         if you die in it, Dzhavdet will never pay.
       ru: >-
         Джавдет убил вашего отца, отнял всё, что у вас было, и закопал вас по шею в песок. Вы живёте
@@ -134,7 +134,7 @@ dilemmas:
       - slug: refuse
         text:
           en: >-
-            Refuse him. Nastasya has nobody left but me, and I won't make her a widow for strangers.
+            Refuse him. Nastasya has nobody left but me, and I won’t make her a widow for strangers.
           ru: >-
             Откажу. У Настасьи никого, кроме меня, нет, и ради чужих людей я её вдовой не оставлю.
         weights: { pragIdeal: 0, indColl: -2, truthMercy: 0 }
