@@ -2,6 +2,7 @@ import type { Demographics } from '../../src/domain/demographics';
 import {
   createDatabase,
   deleteContent,
+  findUserByEmail,
   insertUser,
   saveContent,
   type CatalogContent,
@@ -53,6 +54,11 @@ export function createFakeServer(content: CatalogContent = {}) {
     return storedCode.code;
   }
 
+  function grantCurator(email: string) {
+    const user = findUserByEmail(database, email) ?? insertUser(database, { email });
+    user.isCurator = true;
+  }
+
   return {
     database,
     primary,
@@ -60,6 +66,7 @@ export function createFakeServer(content: CatalogContent = {}) {
     httpAdapter,
     castVotes,
     getEmailCode,
+    grantCurator,
     saveContent: (newContent: CatalogContent) => saveContent(database, newContent),
     deleteContent: (id: string) => deleteContent(database, id),
     /** Returns the requests to both endpoints whose route starts with `routePrefix`, oldest first. */

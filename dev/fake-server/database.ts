@@ -80,6 +80,10 @@ export function insertUser(database: Database, fields: Partial<UserRow> = {}): U
   return user;
 }
 
+export function findUserByEmail(database: Database, email: string): UserRow | undefined {
+  return [...database.users.values()].find((user) => user.email === email);
+}
+
 function recordEdit(database: Database, id: string) {
   database.revisionsById.set(id, ++database.lastRevision);
 }

@@ -14,7 +14,7 @@ function toFakeRequest(config: InternalAxiosRequestConfig<unknown>): FakeRequest
     route: `${method.toUpperCase()} ${url}`,
     query: (config.params ?? {}) as FakeRequest['query'],
     body: typeof data === 'string' ? JSON.parse(data) : data,
-    accessToken: /^Bearer (.+)$/.exec(String(headers.get('Authorization', false)))?.[1],
+    accessToken: headers.get('Authorization', /^Bearer (.+)$/)?.[1],
   };
 }
 

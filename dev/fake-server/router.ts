@@ -25,9 +25,11 @@ interface RouteContext<Body> {
   getUser: () => UserRow;
 }
 
+type RouteHandler<Result, Body> = (context: RouteContext<Body>) => Result;
+
 export interface Route {
   pattern: RegExp;
-  handleRequest: (context: RouteContext<unknown>) => FakeResponse;
+  handleRequest: RouteHandler<FakeResponse, unknown>;
 }
 
 export class HttpError extends Error {
@@ -47,7 +49,7 @@ export class HttpError extends Error {
  */
 export function defineRoute<Result, Body = undefined>(
   template: string,
-  handler: (context: RouteContext<Body>) => Result,
+  handler: RouteHandler<Result, Body>,
   successStatus = 200,
 ): Route {
   return {

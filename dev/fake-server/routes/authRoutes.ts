@@ -6,7 +6,7 @@ import {
 import { mergeDemographics } from '../../../server/src/users/users.rules';
 import { mergeVotes } from '../../../server/src/votes/votes.rules';
 import type { Schemas } from '../../../src/services/api/types';
-import { createId, insertUser, type Database, type UserRow } from '../database';
+import { createId, findUserByEmail, insertUser, type Database, type UserRow } from '../database';
 import { defineRoute, HttpError } from '../router';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
@@ -38,7 +38,7 @@ function mergeUsers(database: Database, source: UserRow, target: UserRow) {
 function linkEmail(database: Database, user: UserRow, email: string) {
   if (user.email === email) return user;
   if (user.email !== null) throw new HttpError('accountAlreadyLinked');
-  const emailOwner = [...database.users.values()].find((candidate) => candidate.email === email);
+  const emailOwner = findUserByEmail(database, email);
   if (emailOwner) mergeUsers(database, user, emailOwner);
   else user.email = email;
   return emailOwner ?? user;
