@@ -6,8 +6,8 @@ export type Fault =
   | { type: 'delay'; delayMs: number }
   /** The server responds with the API error `code` and stores nothing. */
   | { type: 'error'; code: ErrorCode }
-  /** A proxy responds with `status` and an HTML page. */
-  | { type: 'proxyResponse'; status: number }
+  /** A proxy responds with `status` and `body`, by default an HTML page. */
+  | { type: 'proxyResponse'; status: number; body?: string }
   | { type: 'refuseConnection' }
   /** The connection is accepted and never answered. */
   | { type: 'hang' }
@@ -44,7 +44,7 @@ export function createFakeEndpoint(
       case 'error':
         return new HttpError(fault.code).response;
       case 'proxyResponse':
-        return { status: fault.status, body: '<html>Proxy</html>' };
+        return { status: fault.status, body: fault.body ?? '<html>Proxy</html>' };
       case 'refuseConnection':
         return null;
       case 'hang':

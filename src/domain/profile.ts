@@ -8,7 +8,7 @@ import {
   type AxisWeights,
   type Pole,
 } from './axes';
-import { findOption, type Catalog } from './catalog';
+import { findOption, type Catalog, type DilemmaOption } from './catalog';
 import { compareTimestamps } from './sync';
 import { listAnswers, type Vote } from './votes';
 
@@ -51,10 +51,15 @@ function createProfile(weightSums: AxisValues, answerCount: number): Profile {
   return { scores, answerCount };
 }
 
+function addWeights(weightSums: AxisValues, option: AxisWeights, sign: -1 | 1): void {
+  weightSums.pragIdeal += sign * option.wPragIdeal;
+  weightSums.indColl += sign * option.wIndColl;
+  weightSums.truthMercy += sign * option.wTruthMercy;
+}
+
 export function calculateProfile(chosenOptions: readonly AxisWeights[]): Profile {
-  const weightSums = mapAxes((axis) =>
-    chosenOptions.reduce((sum, option) => sum + getWeight(option, axis), 0),
-  );
+  const weightSums = mapAxes(() => 0);
+  for (const option of chosenOptions) addWeights(weightSums, option, 1);
   return createProfile(weightSums, chosenOptions.length);
 }
 
@@ -71,28 +76,27 @@ export function buildSnapshots(
   votes: readonly Vote[],
   dilemmas: Catalog['dilemmas'],
 ): ProfileSnapshot[] {
-  const answers = votes
-    .filter((vote) => findOption(dilemmas[vote.dilemmaId], vote.optionId))
-    .flatMap((vote) =>
-      listAnswers(vote).map((answer) => ({ dilemmaId: vote.dilemmaId, ...answer })),
-    )
-    .sort((left, right) => compareTimestamps(left.answeredAt, right.answeredAt));
+  const answers: { dilemmaId: string; answeredAt: string; option: DilemmaOption }[] = [];
+  for (const vote of votes) {
+    const dilemma = dilemmas[vote.dilemmaId];
+    if (!findOption(dilemma, vote.optionId)) continue;
+    for (const { optionId, answeredAt } of listAnswers(vote)) {
+      const option = findOption(dilemma, optionId);
+      if (option) answers.push({ dilemmaId: vote.dilemmaId, answeredAt, option });
+    }
+  }
+  answers.sort((left, right) => compareTimestamps(left.answeredAt, right.answeredAt));
 
   const optionsByDilemmaId = new Map<string, AxisWeights>();
   const weightSums = mapAxes(() => 0);
-  const snapshots: ProfileSnapshot[] = [];
-  for (const answer of answers) {
-    const option = findOption(dilemmas[answer.dilemmaId], answer.optionId);
-    if (!option) continue;
-    const replacedOption = optionsByDilemmaId.get(answer.dilemmaId);
-    optionsByDilemmaId.set(answer.dilemmaId, option);
-    for (const axis of AXES) {
-      weightSums[axis] += getWeight(option, axis);
-      if (replacedOption) weightSums[axis] -= getWeight(replacedOption, axis);
-    }
-    snapshots.push({ ...answer, ...createProfile(weightSums, optionsByDilemmaId.size) });
-  }
-  return snapshots;
+  return answers.map(({ dilemmaId, answeredAt, option }) => {
+    const replacedOption = optionsByDilemmaId.get(dilemmaId);
+    if (replacedOption) addWeights(weightSums, replacedOption, -1);
+    addWeights(weightSums, option, 1);
+    optionsByDilemmaId.set(dilemmaId, option);
+    const { scores, answerCount } = createProfile(weightSums, optionsByDilemmaId.size);
+    return { dilemmaId, optionId: option.id, answeredAt, scores, answerCount };
+  });
 }
 
 /**

@@ -9,7 +9,6 @@ import {
   selectQueueStatus,
   selectSnapshots,
   selectVote,
-  syncNow,
 } from '../../store';
 
 jest.useFakeTimers();
@@ -152,6 +151,8 @@ describe('backoff', () => {
     { type: 'error', code: 'rateLimited' },
     { type: 'error', code: 'internalError' },
     { type: 'proxyResponse', status: 404 },
+    { type: 'proxyResponse', status: 200, body: '' },
+    { type: 'proxyResponse', status: 200, body: '{}' },
   ])('retries without limit after %j', async (fault) => {
     await failUploadsForAnHour(fault);
     expect(getVote().syncState).toBe('pending');
@@ -163,7 +164,7 @@ describe('backoff', () => {
     ['a launch', async () => (app = await launchApp(app))],
     ['a reconnect', () => [false, true].forEach(app.device.setOnline)],
     ['a return to the foreground', () => app.device.enterForeground()],
-    ['syncNow', () => app.dispatch(syncNow())],
+    ['a manual sync', () => app.dispatch(refreshAccount())],
   ])('ignores the backoff on %s', async (_name, triggerFlush) => {
     await failUploadsForAnHour();
     await triggerFlush();

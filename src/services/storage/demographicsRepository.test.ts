@@ -60,6 +60,12 @@ it('replaces values that a device with a fast clock has set', async () => {
   expect(app.getServerUser()).toMatchObject(SECOND_VALUES);
 });
 
+it('keeps a change pending after a 200 that did not come from the API', async () => {
+  app.server.injectFault({ type: 'proxyResponse', status: 200, body: '{}' });
+  await saveValues(FIRST_VALUES);
+  expect(app.select(selectQueueStatus).pendingCount).toBe(1);
+});
+
 it('sends a refused change again on retry', async () => {
   const failedItem = await saveRefusedValues(FIRST_VALUES);
   await app.dispatch(retryOutboxItem(failedItem.id)).unwrap();

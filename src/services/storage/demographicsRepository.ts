@@ -1,18 +1,9 @@
 import type { Demographics } from '../../domain/demographics';
 import { createChangeTimestamp, PENDING_STATUS } from '../../domain/sync';
 import type { Schemas } from '../api/types';
-import type { Session, SessionRepository } from './sessionRepository';
+import { toSessionFields, type Session, type SessionRepository } from './sessionRepository';
 
 export type DemographicsRepository = ReturnType<typeof createDemographicsRepository>;
-
-/** Returns the session fields that mirror the server's account. */
-export function toSessionFields(me: Schemas['Me']): Pick<Session, 'user' | 'serverDemographics'> {
-  const { id, isAnonymous, isCurator, email, locale, ageBand, country } = me;
-  return {
-    user: { id, isAnonymous, isCurator, email, locale },
-    serverDemographics: { ageBand, country, changedAt: me.demographicsChangedAt },
-  };
-}
 
 function getLastChangedAt({ demographicsChange, serverDemographics }: Session) {
   const localChangedAt = demographicsChange?.changedAt ?? null;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { AGE_BANDS } from '../../domain/demographics';
 import { LOCALES } from '../../domain/locale';
+import type { Schemas } from '../api/types';
 import { createMutex } from '../createMutex';
 import { createObservable } from '../createObservable';
 import type { DocumentStorage } from './documentStorage';
@@ -48,6 +49,15 @@ export type SessionRepository = ReturnType<typeof createSessionRepository>;
 export const INITIAL_SESSION: Session = v.parse(sessionSchema, {});
 
 const sessionDocument = { key: 'session', version: 1, schema: sessionSchema };
+
+/** Returns the session fields that mirror the server's account. Throws for an invalid `me`. */
+export function toSessionFields(me: Schemas['Me']): Pick<Session, 'user' | 'serverDemographics'> {
+  const demographics = { ...me, changedAt: me.demographicsChangedAt };
+  return {
+    user: v.parse(userSchema, me),
+    serverDemographics: v.parse(serverDemographicsSchema, demographics),
+  };
+}
 
 export function createSessionRepository(storage: DocumentStorage) {
   const { runExclusive } = createMutex();

@@ -48,7 +48,9 @@ export function createVoteRepository(storage: DocumentStorage) {
   }
 
   /** Adopts `serverVote`, unless a newer vote replaced `sentVote` during the request. */
-  function completeUpload(sentVote: ServerVote, serverVote: ServerVote) {
+  function completeUpload(sentVote: ServerVote, responseBody: ServerVote) {
+    // A 200 from a misconfigured proxy must not replace the only copy of the vote.
+    const serverVote = v.parse(serverVoteSchema, responseBody);
     return updateVote(sentVote.dilemmaId, (current) =>
       current?.answeredAt === sentVote.answeredAt
         ? adoptServerVote(current, serverVote)

@@ -20,7 +20,7 @@ export const saveDemographics = createAppThunk(
   (demographics: Demographics, { extra }) => extra.outbox.enqueueDemographics(demographics),
 );
 
-/** Uploads pending changes, then downloads the account and its votes. */
+/** Uploads pending changes now, ignoring the backoff, then downloads the account and its votes. */
 export const refreshAccount = createAppThunk('account/refresh', (_, { extra }) =>
   extra.outbox.refreshAccount(),
 );

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { findOption, type Dilemma, type DilemmaOption, type Title } from '../../domain/catalog';
 import { buildSnapshots, calculateProfile } from '../../domain/profile';
 import { isSpoilerCovered } from '../../domain/spoilers';
@@ -14,10 +14,6 @@ export interface CountedAnswer {
   title: Title;
 }
 
-const selectVotes = createSelector([(state: RootState) => state.votes], (votes) =>
-  Object.values(votes),
-);
-
 /** The stored vote with its `syncState`. Its `optionId` is null after a removal. */
 export const selectVote = (state: RootState, dilemmaId: string) => state.votes[dilemmaId];
 
@@ -29,21 +25,26 @@ export const selectChosenOption = (state: RootState, dilemmaId: string) =>
 export const selectIsSpoilerCovered = (state: RootState, dilemma: Dilemma) =>
   !selectChosenOption(state, dilemma.id) && isSpoilerCovered(dilemma, state.spoilers.confirmedKeys);
 
-/** The answers that count in the profile, newest first. Retired dilemmas are included. */
-export const selectCountedAnswers = createSelector(
-  [selectVotes, selectDilemmasById, selectTitlesById],
-  (votes, dilemmas, titles) => {
-    const answers: CountedAnswer[] = [];
-    for (const vote of votes) {
+/** Memoised per vote, so a new vote leaves the other answers identical and does not rebuild them. */
+const selectAnswerResolver = createSelector(
+  [selectDilemmasById, selectTitlesById],
+  (dilemmas, titles) =>
+    weakMapMemoize((vote: Vote): CountedAnswer | undefined => {
       const dilemma = dilemmas[vote.dilemmaId];
       const option = findOption(dilemma, vote.optionId);
       const title = dilemma && titles[dilemma.titleId];
-      if (dilemma && option && title) answers.push({ vote, option, dilemma, title });
-    }
-    return answers.sort((left, right) =>
-      compareTimestamps(right.vote.answeredAt, left.vote.answeredAt),
-    );
-  },
+      return dilemma && option && title && { vote, option, dilemma, title };
+    }),
+);
+
+/** The answers that count in the profile, newest first. Retired dilemmas are included. */
+export const selectCountedAnswers = createSelector(
+  [(state: RootState) => state.votes, selectAnswerResolver],
+  (votes, resolveAnswer) =>
+    Object.values(votes)
+      .map((vote) => resolveAnswer(vote))
+      .filter((answer) => answer !== undefined)
+      .sort((left, right) => compareTimestamps(right.vote.answeredAt, left.vote.answeredAt)),
 );
 
 export const selectProfile = createSelector([selectCountedAnswers], (answers) =>

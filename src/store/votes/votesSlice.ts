@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { Vote } from '../../domain/votes';
 
 type VotesByDilemmaId = Record<string, Vote>;
@@ -9,7 +9,8 @@ export const votesSlice = createSlice({
   name: 'votes',
   initialState,
   reducers: {
-    votesChanged: (_state, { payload }: PayloadAction<VotesByDilemmaId>) => payload,
+    // Immer does not traverse a frozen value, which would cost time for each of its records.
+    votesChanged: (_state, { payload }: PayloadAction<VotesByDilemmaId>) => freeze(payload),
   },
 });
 
