@@ -91,7 +91,7 @@ class DirectoryReader {
     try {
       const bytes = await readFile(path.join(this.directory, file));
       const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-      document = parse(text, { schema: 'failsafe', customTags: ['null'] });
+      document = parse(text.replace(/\r\n?/g, '\n'), { schema: 'failsafe', customTags: ['null'] });
     } catch (error) {
       if (!(error instanceof Error)) throw error;
       // A YAML error names the position in its first line and quotes the source after it.

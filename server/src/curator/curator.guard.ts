@@ -2,7 +2,7 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
-import { ApiError } from '../errors/api-error.js';
+import { ApiError, UserNotFoundError } from '../errors/api-error.js';
 import { findCuratorFlag } from './curators.repository.js';
 
 /** Reads the flag on every request, so that a revocation applies to tokens already issued. */
@@ -13,7 +13,7 @@ export class CuratorGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const { userId } = context.switchToHttp().getRequest<FastifyRequest>();
     const isCurator = userId ? await findCuratorFlag(this.database, userId) : undefined;
-    if (isCurator === undefined) throw new ApiError('unauthorized', 'The user does not exist.');
+    if (isCurator === undefined) throw new UserNotFoundError();
     if (!isCurator) throw new ApiError('forbidden', 'This route requires the curator flag.');
     return true;
   }

@@ -3,18 +3,24 @@ import { createFieldError } from '../catalog/editing/content-changes.js';
 import { ApiError } from '../errors/api-error.js';
 import { MAX_POSTER_BYTES } from '../posters/render-poster.js';
 
+// The plugin's own size error is not thrown when a chunk ends exactly at the limit, so the
+// `truncated` flag is read instead.
+const UPLOAD_OPTIONS = { limits: { fileSize: MAX_POSTER_BYTES }, throwFileSizeLimit: false };
+
 export async function readPosterUpload(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart()) {
     throw new ApiError('unsupportedMediaType', 'Expected content type multipart/form-data.');
   }
-  try {
-    const file = await request.file({ limits: { fileSize: MAX_POSTER_BYTES } });
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError('posterTooLarge', `The image exceeds ${MAX_POSTER_BYTES} bytes.`);
-    }
-    throw createFieldError('file', 'invalid', 'The multipart body is malformed.');
+  const part = await request.file(UPLOAD_OPTIONS).catch(throwMalformedBodyError);
+  if (!part) throw createFieldError('file', 'required', 'The multipart body contains no file.');
+
+  const bytes = await part.toBuffer().catch(throwMalformedBodyError);
+  if (part.file.truncated) {
+    throw new ApiError('posterTooLarge', `The image exceeds ${MAX_POSTER_BYTES} bytes.`);
   }
-  throw createFieldError('file', 'required', 'The multipart body contains no file.');
+  return bytes;
+}
+
+function throwMalformedBodyError(): never {
+  throw createFieldError('file', 'invalid', 'The multipart body is malformed.');
 }

@@ -52,6 +52,7 @@ describe('a valid file', () => {
   it.each([
     ['a BOM', `\ufeff${CLEAN_FILE}`],
     ['CRLF line ends', CLEAN_FILE.replaceAll('\n', '\r\n')],
+    ['CR line ends', CLEAN_FILE.replaceAll('\n', '\r')],
     ['trailing spaces', CLEAN_FILE.replaceAll('\n', '  \n')],
     ['spaces in a quoted value', CLEAN_FILE.replace(/film|2019|1917|the-pilot/g, '" $& "')],
     [

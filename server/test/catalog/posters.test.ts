@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { describe, expect, it } from 'vitest';
@@ -20,6 +22,12 @@ const png = await createImage().png().toBuffer();
 async function uploadToNewTitle(bytes: Buffer) {
   const { id } = await createTitle({ status: 'published' });
   return uploadPoster(id, bytes);
+}
+
+async function sendMultipartBody(payload: string | Readable) {
+  const { id } = await createTitle();
+  const headers = { 'content-type': 'multipart/form-data; boundary=x' };
+  return curator.send({ method: 'PUT', url: `/curator/titles/${id}/poster`, headers, payload });
 }
 
 async function downloadImage(url: string) {
@@ -82,6 +90,19 @@ describe('upload', () => {
     expect(response).toMatchObject({ status: 413, body: { code: 'posterTooLarge' } });
   });
 
+  it('refuses an oversized file when a network chunk ends exactly at the limit', async () => {
+    async function* generateChunks() {
+      yield '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+      for (let index = 0; index < 11; index++) {
+        await setImmediate();
+        yield Buffer.concat([png], 1024 * 1024);
+      }
+      yield '\r\n--x--\r\n';
+    }
+    const response = await sendMultipartBody(Readable.from(generateChunks()));
+    expect(response).toMatchObject({ status: 413, body: { code: 'posterTooLarge' } });
+  });
+
   it('refuses an image over 50 megapixels', async () => {
     const response = await uploadToNewTitle(
       await createImage('teal', 10_000, 5001).png().toBuffer(),
@@ -102,10 +123,7 @@ describe('upload', () => {
       'invalid',
     ],
   ])('refuses a multipart body with %s', async (_name, payload, code) => {
-    const { id } = await createTitle();
-    const headers = { 'content-type': 'multipart/form-data; boundary=x' };
-    const url = `/curator/titles/${id}/poster`;
-    expectFieldErrors(await curator.send({ method: 'PUT', url, headers, payload }), ['file', code]);
+    expectFieldErrors(await sendMultipartBody(payload), ['file', code]);
   });
 
   it('returns 404 for an unknown title', async () => {

@@ -1,6 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { vi } from 'vitest';
 import type { Database, Transaction } from '../../src/database/database.js';
+import { waitForBlockedQueries } from './vote-fixtures.js';
 
 /**
  * Forces one order of a race: runs `takeLocks` in a transaction, starts `sendRequest`, and commits
@@ -11,15 +10,10 @@ export async function runWhileLocked<Result>(
   takeLocks: (transaction: Transaction) => Promise<unknown>,
   sendRequest: () => Promise<Result>,
 ) {
-  async function hasBlockedQuery() {
-    const { rows } = await database.execute(sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-    return rows.length > 0;
-  }
   const { pendingResult } = await database.transaction(async (transaction) => {
     await takeLocks(transaction);
     const pendingResult = sendRequest();
-    await vi.waitUntil(hasBlockedQuery, { timeout: 30_000, interval: 10 });
+    await waitForBlockedQueries(database);
     return { pendingResult };
   });
   return pendingResult;

@@ -7,7 +7,7 @@ export type Option = Omit<typeof options.$inferSelect, 'dilemmaId' | 'order'>;
 export type Dilemma = typeof dilemmas.$inferSelect & { options: Option[] };
 
 /** Selects all dilemmas when empty. */
-export interface DilemmaFilter {
+interface DilemmaFilter {
   id?: string;
   titleId?: string;
 }
