@@ -1,7 +1,7 @@
 /** A dilemma or a group with fewer votes is never published. */
-export const MIN_GROUP_SIZE = 50;
+const MIN_GROUP_SIZE = 50;
 /** A group's snapshot is replaced once its live counts differ from it by this much in sum. */
-export const PUBLICATION_BATCH_SIZE = 10;
+const PUBLICATION_BATCH_SIZE = 10;
 
 export const UNKNOWN_GROUP_KEY = 'unknown';
 const ALL_GROUP_KEY = 'all';
@@ -9,9 +9,9 @@ const OTHER_GROUP_KEY = 'other';
 
 export type Breakdown = 'all' | 'age' | 'country';
 /** Vote count by option id. */
-export type OptionCounts = Record<string, number>;
+type OptionCounts = Record<string, number>;
 /** Option counts by group key. */
-export type Groups = Record<string, OptionCounts>;
+type Groups = Record<string, OptionCounts>;
 export type GroupCounts = Record<Breakdown, Groups>;
 
 /** A tally row, or a subtotal in which the column that was summed over is null. */

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { dilemmas, options } from '../../src/database/schema/index.js';
+import { dilemmas, options, voteTallies } from '../../src/database/schema/index.js';
 import { createEmailAddress, useSmtpInbox } from '../support/smtp-inbox.js';
 import { useSecondInstance, useTestServer } from '../support/test-server.js';
 import {
@@ -93,6 +93,30 @@ it('keeps the newest of concurrent votes on two instances', async () => {
   });
 
   expect(await readTallies(server.database, dilemma)).toEqual({ '2 unknown unknown': 1 });
+});
+
+it('locks the tallies of a changed vote in primary-key order', async () => {
+  const [user, dilemma] = [await server.createUser(), await insertDilemma(server.database)];
+  dilemma.optionIds.sort();
+  await insertVoters(server.database, dilemma, [1]);
+  await putVote(user, dilemma, 1);
+
+  let pendingVote;
+  const unlockedTallies = await server.database.transaction(async (transaction) => {
+    const lockTally = (optionId) =>
+      transaction
+        .select()
+        .from(voteTallies)
+        .where(eq(voteTallies.optionId, optionId))
+        .for('update', { skipLocked: true });
+    await lockTally(dilemma.optionIds[0]);
+    pendingVote = putVote(user, dilemma, 0);
+    await waitForBlockedQueries(server.database);
+    return lockTally(dilemma.optionIds[1]);
+  });
+  await pendingVote;
+
+  expect(unlockedTallies).toHaveLength(1);
 });
 
 it.each([
