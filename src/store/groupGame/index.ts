@@ -1,0 +1,9 @@
+export * from './groupGameSelectors';
+export {
+  completeRound,
+  confirmChoice,
+  discardGame,
+  setPlayerNames,
+  startGame,
+} from './groupGameSlice';
+export * from './groupGameThunks';
