@@ -64,6 +64,13 @@ function calculateDistance(left: OptionCounts, right: OptionCounts): number {
   );
 }
 
+/** Returns the first snapshot of `keys` that is less than one batch away from `liveCounts`. */
+function findCurrentSnapshot(snapshots: Groups, keys: string[], liveCounts: OptionCounts) {
+  return keys
+    .map((key) => snapshots[key])
+    .find((counts) => counts && calculateDistance(liveCounts, counts) < PUBLICATION_BATCH_SIZE);
+}
+
 function groupTallies(tallies: readonly Tally[]): GroupCounts {
   const groups = createGroupCounts();
   for (const { optionId, ageBand, country, count } of tallies) {
@@ -114,13 +121,14 @@ export function publishStats(
 
   for (const breakdown of BREAKDOWNS) {
     const storedGroups = storedSnapshots?.[breakdown] ?? {};
-    for (const [key, liveCounts] of Object.entries(selectVisibleGroups(liveGroups[breakdown]))) {
-      const storedCounts = storedGroups[key];
-      const isCurrent =
-        storedCounts !== undefined &&
-        calculateDistance(liveCounts, storedCounts) < PUBLICATION_BATCH_SIZE;
-      visibleGroups[breakdown][key] = isCurrent ? storedCounts : liveCounts;
-      hasChanged ||= !isCurrent;
+    const selectedGroups = selectVisibleGroups(liveGroups[breakdown]);
+    const mergedKeys = Object.keys(storedGroups).filter((key) => !(key in selectedGroups));
+    for (const [key, liveCounts] of Object.entries(selectedGroups)) {
+      // `other` can be a published group plus a few votes, which a new snapshot would single out.
+      const candidateKeys = key === OTHER_GROUP_KEY ? [key, ...mergedKeys] : [key];
+      const counts = findCurrentSnapshot(storedGroups, candidateKeys, liveCounts) ?? liveCounts;
+      visibleGroups[breakdown][key] = counts;
+      hasChanged ||= counts !== storedGroups[key];
     }
     snapshots[breakdown] = { ...storedGroups, ...visibleGroups[breakdown] };
   }

@@ -134,6 +134,18 @@ it("changes a group's published counts by 10 votes or more, or not at all", () =
   );
 });
 
+it('does not reveal the vote that moves a published group into other', () => {
+  const tallies = [
+    { optionId: 'a', ageBand: 'unknown', country: 'US', count: 70 },
+    { optionId: 'a', ageBand: 'unknown', country: 'DE', count: 60 },
+  ];
+  const vote = { optionId: 'b', ageBand: 'unknown', country: 'FR', count: 1 };
+
+  const [readBefore, readAfter] = simulateReads(tallies, [vote]);
+
+  expect(readAfter.visibleGroups.country.other).toEqual(readBefore.visibleGroups.country.DE);
+});
+
 it('stores nothing on a repeated read', () => {
   fc.assert(
     fc.property(talliesArbitrary, (tallies) => {

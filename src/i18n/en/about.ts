@@ -12,7 +12,7 @@ export const about = {
     },
     published: {
       title: 'What is public',
-      text: 'Only a dilemma’s vote count and, for groups of 50 votes or more, percentages. Percentages update in batches, so a single new vote can’t be read from them.',
+      text: 'Only a dilemma’s vote count and, for groups of 50 votes or more, percentages. Percentages update in batches, never after each vote, to keep your choice private.',
     },
     credits: {
       title: 'Credits',
