@@ -17,3 +17,10 @@ declare module '*.ttf' {
   const assetId: number;
   export default assetId;
 }
+
+// Expo's declarations give every environment variable the type `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    [name: string]: string | undefined;
+  }
+}
