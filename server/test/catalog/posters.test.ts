@@ -26,7 +26,10 @@ async function uploadToNewTitle(bytes: Buffer) {
 
 async function sendMultipartBody(payload: string | Readable) {
   const { id } = await createTitle();
-  const headers = { 'content-type': 'multipart/form-data; boundary=x' };
+  const headers = {
+    'content-type': 'multipart/form-data; boundary=x',
+    'transfer-encoding': 'chunked',
+  };
   return curator.send({ method: 'PUT', url: `/curator/titles/${id}/poster`, headers, payload });
 }
 
