@@ -12,11 +12,19 @@ import { createHttpAdapter } from './httpAdapter';
 import { routeRequest, type FakeRequest } from './router';
 import { authRoutes } from './routes/authRoutes';
 import { catalogRoutes } from './routes/catalogRoutes';
+import { curatorRoutes } from './routes/curatorRoutes';
 import { statsRoutes } from './routes/statsRoutes';
 import { userRoutes } from './routes/userRoutes';
 import { voteRoutes } from './routes/voteRoutes';
 
-const ROUTES = [...authRoutes, ...catalogRoutes, ...statsRoutes, ...userRoutes, ...voteRoutes];
+const ROUTES = [
+  ...authRoutes,
+  ...catalogRoutes,
+  ...curatorRoutes,
+  ...statsRoutes,
+  ...userRoutes,
+  ...voteRoutes,
+];
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 

@@ -29,6 +29,11 @@ interface EmailCodeRow {
   isUsed: boolean;
 }
 
+/** The fields that the curator routes derive, or read from other tables. */
+type DerivedField = 'voteCount' | 'missingFields' | 'tags';
+export type TitleRow = Omit<Schemas['CuratorTitle'], DerivedField | 'version'>;
+export type DilemmaRow = Omit<Schemas['CuratorDilemma'], DerivedField>;
+
 export interface CatalogContent {
   titles?: Schemas['CatalogTitle'][];
   dilemmas?: Schemas['CatalogDilemma'][];
@@ -52,6 +57,10 @@ export function createDatabase() {
     dilemmas: new Map<string, Schemas['CatalogDilemma']>(),
     concepts: new Map<string, Schemas['Concept']>(),
     tags,
+    // Drafts are stored apart, so that no player route can serve them.
+    draftTitles: new Map<string, TitleRow>(),
+    draftDilemmas: new Map<string, DilemmaRow>(),
+    titleVersions: new Map<string, number>(),
     statsSnapshots: new Map<string, GroupCounts>(),
     lastRevision: 0,
     /** The revision of the last edit of each title and concept, deleted ones included. */
