@@ -3,7 +3,8 @@ export interface ContentLink {
   id: string;
 }
 
-const LINK_PATTERN = /^understudy:\/+(title|dilemma)\/([\w-]*)/;
+/** An id must contain a hyphen, so that it cannot be an inherited key such as `constructor`. */
+const LINK_PATTERN = /^understudy:\/+(title|dilemma)\/([a-z\d]+-[a-z\d-]+)?/;
 
 export function formatLink({ kind, id }: ContentLink): string {
   return `understudy://${kind}/${id}`;

@@ -14,7 +14,10 @@ export function localizeField<Field extends string>(
   field: Field,
   locale: Locale,
 ): LocalizedText {
-  const texts: Record<Locale, string> = { en: record[`${field}En`], ru: record[`${field}Ru`] };
+  const texts: Record<Locale, string> = {
+    en: record[`${field}En`].trim(),
+    ru: record[`${field}Ru`].trim(),
+  };
   const otherLocale = locale === 'en' ? 'ru' : 'en';
   return texts[locale] === '' && texts[otherLocale] !== ''
     ? { text: texts[otherLocale], fallbackLocale: otherLocale }
