@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   AXES,
   CONTENT_STATUSES,
+  type ContentStatus,
   INTEGER_RANGES,
   MAX_TEXT_LENGTHS,
   TITLE_TYPES,
@@ -102,9 +103,15 @@ const tagSchema = z.strictObject({
   strength: createIntegerSchema(INTEGER_RANGES.tagStrength),
 });
 
+/** A published dilemma would publish its draft title. */
+export function getDefaultDilemmaStatus(titleStatus: ContentStatus | null): ContentStatus {
+  return titleStatus === 'draft' ? 'draft' : 'published';
+}
+
+/** `declaredStatus` is null where the file omits the key; `status` is then that of new content. */
 export const titleFileSchema = z
   .strictObject({
-    status: applyDefault(statusSchema, 'published'),
+    status: allowAbsent(statusSchema),
     type: createEnumSchema(TITLE_TYPES),
     year: allowAbsent(createIntegerSchema(INTEGER_RANGES.year)),
     name: createTranslationsSchema(MAX_TEXT_LENGTHS.name),
@@ -115,13 +122,15 @@ export const titleFileSchema = z
   })
   .transform((title) => ({
     ...title,
+    declaredStatus: title.status,
+    status: title.status ?? 'published',
     dilemmas: title.dilemmas.map((dilemma, index) => ({
       ...dilemma,
       /** Path of this dilemma in its file, for error messages. */
       field: `dilemmas.${index}`,
       order: dilemma.order ?? index,
-      // A published dilemma would publish its draft title.
-      status: dilemma.status ?? (title.status === 'draft' ? 'draft' : 'published'),
+      declaredStatus: dilemma.status,
+      status: dilemma.status ?? getDefaultDilemmaStatus(title.status),
     })),
   }));
 

@@ -4,13 +4,12 @@ import {
   findMissingTitleFields,
   INTEGER_RANGES,
 } from '../catalog/content.rules.js';
+import { LOCALES } from '../users/users.rules.js';
 import type { Translations } from './catalog-file.schemas.js';
 import { CONCEPTS_FILE } from './catalog-layout.js';
 import { convertDilemmaEntry, convertTitleEntry } from './entry-to-content.js';
 import type { FileError } from './file-error.js';
 import type { CatalogFiles, TitleFile } from './read-catalog.js';
-
-export const LANGUAGES = ['en', 'ru'] as const;
 
 const MESSAGES: Record<ContentFieldError['code'], string> = {
   required: 'Required unless status is draft',
@@ -28,9 +27,9 @@ export function checkCompleteness({ concepts, titles }: CatalogFiles): FileError
 }
 
 export function checkTranslations(text: Translations, file: string, field: string): FileError[] {
-  return LANGUAGES.filter((language) => text[language] === '').map((language) => ({
+  return LOCALES.filter((locale) => text[locale] === '').map((locale) => ({
     file,
-    field: `${field}.${language}`,
+    field: `${field}.${locale}`,
     message: 'Required',
   }));
 }

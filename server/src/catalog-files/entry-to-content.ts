@@ -26,13 +26,11 @@ export function convertTitleEntry(entry: TitleEntry) {
     synopsisRu: entry.synopsis.ru,
     isPsychologyThemed: entry.isPsychologyThemed,
     tags: sortTags(entry.tags),
-    status: entry.status,
   };
 }
 
 export function convertDilemmaEntry(entry: DilemmaEntry) {
   return {
-    status: entry.status,
     order: entry.order,
     spoiler: entry.spoiler,
     seasonNumber: entry.seasonNumber,

@@ -134,9 +134,15 @@ describe('a repeated import', () => {
 
   it('does not publish a stored draft title', async () => {
     await importFiles(server, buildFiles({}, { status: 'draft' }));
-    await expect(importFiles(server, buildFiles({ slug: 'new' }))).rejects.toThrow(
-      'requires --update',
-    );
+    const files = buildFiles({ slug: 'new' }, { status: 'published' });
+    await expect(importFiles(server, files)).rejects.toThrow('requires --update');
+  });
+
+  it('adds a dilemma without a status to a stored draft title as a draft', async () => {
+    await importFiles(server, buildFiles({}, { status: 'draft' }));
+    await importFiles(server, buildFiles({ slug: 'new' }));
+    const { body } = await curator.get('/curator/dilemmas');
+    expect(body).toMatchObject([{ status: 'draft' }, { status: 'draft' }]);
   });
 });
 
@@ -154,6 +160,24 @@ describe('an import with updates allowed', () => {
       ],
       dilemmas: [{ id: dilemmas[0].id, spoiler: false, version: 2 }],
       concepts: [{ id: concepts[0].id, nameEn: 'Kind lie' }],
+    });
+  });
+
+  it.each([
+    ['keeps retired content retired if the file has no status', undefined, 'retired'],
+    ['publishes retired content if the file says so', 'published', 'published'],
+  ])('%s', async (_description, status, expectedStatus) => {
+    const { titles, dilemmas } = await importAndSync(buildFiles());
+    await curator.post(`/curator/dilemmas/${dilemmas[0].id}/retire`);
+    await curator.post(`/curator/titles/${titles[0].id}/retire`);
+    await importFiles(
+      server,
+      buildFiles({ status, spoiler: false }, { status, year: 2001 }),
+      UPDATE,
+    );
+    expect(await syncCatalog(server)).toMatchObject({
+      titles: [{ status: expectedStatus, year: 2001 }],
+      dilemmas: [{ status: expectedStatus, spoiler: false }],
     });
   });
 

@@ -1,6 +1,7 @@
+import { LOCALES } from '../../users/users.rules.js';
 import type { DilemmaEntry } from '../catalog-file.schemas.js';
 import { CONCEPTS_FILE, POSTERS_DIRECTORY } from '../catalog-layout.js';
-import { checkTranslations, LANGUAGES } from '../check-completeness.js';
+import { checkTranslations } from '../check-completeness.js';
 import type { FileError } from '../file-error.js';
 import type { CatalogFiles, TitleFile } from '../read-catalog.js';
 
@@ -74,10 +75,10 @@ function checkDilemmaText(dilemma: DilemmaEntry, file: string, field: string): F
     checkCount(countWords(text), limit, file, `${field}.${textField}`);
   return [
     ...checkWordCount(dilemma.setup.en, SETUP_LIMIT, 'setup.en'),
-    ...LANGUAGES.flatMap((language) => [
-      ...checkWordCount(dilemma.heading[language], HEADING_LIMIT, `heading.${language}`),
+    ...LOCALES.flatMap((locale) => [
+      ...checkWordCount(dilemma.heading[locale], HEADING_LIMIT, `heading.${locale}`),
       ...dilemma.options.flatMap(({ text }, index) =>
-        checkWordCount(text[language], OPTION_LIMIT, `options.${index}.text.${language}`),
+        checkWordCount(text[locale], OPTION_LIMIT, `options.${index}.text.${locale}`),
       ),
     ]),
     ...checkTranslations(dilemma.characterName, file, `${field}.characterName`),

@@ -5,36 +5,37 @@ import { createTitle, updateTitle } from '../../catalog/editing/edit-title.js';
 import { type Concept, listConcepts } from '../../catalog/repositories/concepts.repository.js';
 import { listDilemmas, type Option } from '../../catalog/repositories/dilemmas.repository.js';
 import { listTitles, type Title } from '../../catalog/repositories/titles.repository.js';
-import type { OptionEntry } from '../catalog-file.schemas.js';
+import { getDefaultDilemmaStatus, type OptionEntry } from '../catalog-file.schemas.js';
 import { CONCEPTS_FILE } from '../catalog-layout.js';
 import { convertDilemmaEntry, convertOptionEntry, convertTitleEntry } from '../entry-to-content.js';
 import type { ImportRun } from './import-run.js';
 import type { TitleFile } from '../read-catalog.js';
 
-/** Stored titles and dilemmas that the files omit are left as they are. */
+/** Stored titles, dilemmas and statuses that the files omit are left as they are. */
 export async function importTitles(run: ImportRun, titleFiles: TitleFile[]): Promise<void> {
   const { edit } = run;
   const storedTitles = await listTitles(edit.transaction);
   const concepts = await listConcepts(edit.transaction);
 
   for (const titleFile of titleFiles) {
-    const { slug, file, status } = titleFile;
+    const { slug, file } = titleFile;
     const stored = storedTitles.find((title) => title.slug === slug);
+    const status = titleFile.declaredStatus ?? stored?.status ?? titleFile.status;
     const title = stored ?? { id: randomUUID(), status };
-    const changes = convertTitleEntry(titleFile);
+    const changes = { ...convertTitleEntry(titleFile), status };
     await run.importItem({ kind: 'titles', file }, stored, changes, () =>
       stored
         ? updateTitle(edit, stored, changes)
         : createTitle(edit, { id: title.id, slug, createdBy: null }, changes),
     );
-    await importDilemmas(run, title, titleFile, concepts);
+    await importDilemmas(run, title, { ...titleFile, status }, concepts);
   }
 }
 
 async function importDilemmas(
   run: ImportRun,
   title: Pick<Title, 'id' | 'status'>,
-  { file, dilemmas: entries }: TitleFile,
+  { file, status: importedTitleStatus, dilemmas: entries }: TitleFile,
   concepts: Concept[],
 ): Promise<void> {
   const storedDilemmas = await listDilemmas(run.edit.transaction, { titleId: title.id });
@@ -51,9 +52,11 @@ async function importDilemmas(
       ...convertDilemmaEntry(entry),
       ...identifyOptions(entry.options, stored?.options ?? []),
       conceptId,
+      status:
+        entry.declaredStatus ?? stored?.status ?? getDefaultDilemmaStatus(importedTitleStatus),
     };
     await run.importItem({ kind: 'dilemmas', file, field }, stored, changes, () => {
-      if (title.status === 'draft' && entry.status !== 'draft' && !run.isUpdateAllowed) {
+      if (title.status === 'draft' && changes.status !== 'draft' && !run.isUpdateAllowed) {
         const message = 'This dilemma would publish a stored draft title, which requires --update';
         throw createFieldError('status', 'invalidStatusChange', message);
       }
