@@ -8,10 +8,11 @@ export const MAX_POSTER_BYTES = 10 * 1024 * 1024;
 const MAX_POSTER_PIXELS = 50_000_000;
 const LARGE_SIZE = { width: 600, height: 900 };
 const GRID_SIZE = { width: 330, height: 495 };
-const THUMBHASH_SIZE = { width: 64, height: 96 };
+const THUMBHASH_SIZE = { width: 32, height: 48 };
 /** Effort 2 encodes twice as fast as the default, for 4% more bytes. */
-const LARGE_WEBP_OPTIONS = { quality: 88, effort: 2 };
-const GRID_WEBP_OPTIONS = { quality: 82 };
+const WEBP_EFFORT = 2;
+const LARGE_WEBP_OPTIONS = { quality: 88, effort: WEBP_EFFORT };
+const GRID_WEBP_OPTIONS = { quality: 82, effort: WEBP_EFFORT };
 /** Above the size of pure noise encoded as a large image. */
 const MAX_LARGE_IMAGE_BYTES = 1024 * 1024;
 
@@ -34,10 +35,8 @@ export async function renderPoster(source: Buffer, { isSvgAllowed = false } = {}
   }
   try {
     const largeImage = await renderLargeImage(source);
-    const [gridImage, thumbhash] = await Promise.all([
-      renderGridImage(largeImage),
-      calculateThumbhash(largeImage),
-    ]);
+    const gridImage = await renderGridImage(largeImage);
+    const thumbhash = await calculateThumbhash(gridImage);
     const hashes = { id: hashImage(largeImage), sourceHash: hashImage(source) };
     return { ...hashes, largeImage, gridImage, thumbhash };
   } catch (error) {
@@ -86,8 +85,8 @@ function renderGridImage(largeImage: Buffer): Promise<Buffer> {
   return sharp(largeImage).resize(GRID_SIZE).webp(GRID_WEBP_OPTIONS).toBuffer();
 }
 
-async function calculateThumbhash(largeImage: Buffer): Promise<string> {
-  const pixels = await sharp(largeImage).resize(THUMBHASH_SIZE).ensureAlpha().raw().toBuffer();
+async function calculateThumbhash(gridImage: Buffer): Promise<string> {
+  const pixels = await sharp(gridImage).resize(THUMBHASH_SIZE).ensureAlpha().raw().toBuffer();
   const hash = rgbaToThumbHash(THUMBHASH_SIZE.width, THUMBHASH_SIZE.height, pixels);
   return Buffer.from(hash).toString('base64');
 }
