@@ -80,7 +80,7 @@ export const groupGame = {
       matches_one: 'The same choice in {{number}} of {{count}} dilemma.',
       matches_other: 'The same choice in {{number}} of {{count}} dilemmas.',
       always: 'The same choice every time.',
-      nobody: 'No two of you ever made the same choice.',
+      nobody: 'Your choices never matched.',
     },
     outliers: {
       title: 'Stood alone',
@@ -90,6 +90,7 @@ export const groupGame = {
     },
     divisive: {
       title: 'Split the room most',
+      versus: 'vs',
       none: 'No scene managed to divide you.',
     },
     tie: 'Tie',

@@ -34,13 +34,13 @@ export const groupGame: RussianMessages<typeof english> = {
     confirm: 'Да, смотрели все',
   },
   unfinished: {
-    heading: 'Прошлая игра не окончена',
+    heading: 'Прошлая игра не\u00A0окончена',
     message: 'Если начать новую, ответы из прошлой пропадут.',
     resume: 'Доиграть прошлую',
     replace: 'Начать новую',
   },
   scene: {
-    hint: 'Прочитайте вслух',
+    hint: 'Читайте вслух',
     start: 'Перейти к выбору',
   },
   handover: {
@@ -102,6 +102,7 @@ export const groupGame: RussianMessages<typeof english> = {
     },
     divisive: {
       title: 'Самая спорная сцена',
+      versus: 'против',
       none: 'Ни одна сцена вас не разделила.',
     },
     tie: 'Ничья',

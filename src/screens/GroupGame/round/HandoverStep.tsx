@@ -12,6 +12,9 @@ import { PlayerTicket } from './PlayerTicket';
 import { TurnIndicator } from './TurnIndicator';
 import type { RoundStepProps } from './types';
 
+/** A longer name is set in a smaller size. */
+const MAX_LARGE_NAME_LENGTH = 13;
+
 export function HandoverStep({
   game,
   round,
@@ -24,9 +27,8 @@ export function HandoverStep({
 
   return (
     <GameLayout
-      backdrop={<PlayerBackdrop playerIndex={player.index} />}
+      backdrop={<PlayerBackdrop playerIndex={player.index} height="80%" />}
       footer={<Button label={t('groupGame.handover.confirm')} onPress={onContinue} />}
-      contentStyle={styles.content}
     >
       <View style={styles.player}>
         <PlayerTicket playerIndex={player.index} />
@@ -34,7 +36,10 @@ export function HandoverStep({
           <Text variant="sceneItalic" isCentered>
             {t('groupGame.handover.heading')}
           </Text>
-          <Text variant="display" isCentered>
+          <Text
+            variant={player.name.length > MAX_LARGE_NAME_LENGTH ? 'headline' : 'display'}
+            isCentered
+          >
             {player.name}
           </Text>
         </View>
@@ -48,7 +53,6 @@ export function HandoverStep({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.sm },
   player: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   heading: { alignSelf: 'stretch' },
 });

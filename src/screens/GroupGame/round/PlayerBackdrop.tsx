@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type DimensionValue } from 'react-native';
 
 import { Gradient, TOP_TO_BOTTOM } from '../../../components/Gradient';
 import { applyOpacity, useTheme } from '../../../theme';
@@ -8,8 +8,7 @@ const TOP_OPACITIES = { dark: 0.32, light: 0.45 };
 
 interface PlayerBackdropProps {
   playerIndex: number;
-  /** Defaults to the height of the screen. */
-  height?: number;
+  height: DimensionValue;
 }
 
 export function PlayerBackdrop({ playerIndex, height }: PlayerBackdropProps) {

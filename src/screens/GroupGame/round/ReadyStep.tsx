@@ -14,7 +14,7 @@ export function ReadyStep({ game, round, onContinue }: RoundStepProps) {
   useAnnouncement(heading);
   return (
     <GameLayout footer={<Button label={t('groupGame.ready.reveal')} onPress={onContinue} />}>
-      <EmptyState icon="email-seal-outline" title={heading} message={t('groupGame.ready.hint')} />
+      <EmptyState icon="drama-masks" title={heading} message={t('groupGame.ready.hint')} />
       <TurnIndicator game={game} round={round} />
     </GameLayout>
   );

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Scene } from '../../../components/dilemma/Scene';
 import { ProgressSegments } from '../../../components/ProgressSegments';
+import { spacing } from '../../../theme';
 import { formatRoundProgress } from '../formatGame';
 import { GameLayout } from '../GameLayout';
 import { useRoundHeading } from '../useRoundHeading';
@@ -13,7 +15,10 @@ export function SceneStep({ game, round, onContinue }: RoundStepProps) {
   const { t } = useTranslation();
   const heading = useRoundHeading(game, round);
   return (
-    <GameLayout footer={<Button label={t('groupGame.scene.start')} onPress={onContinue} />}>
+    <GameLayout
+      contentStyle={styles.content}
+      footer={<Button label={t('groupGame.scene.start')} onPress={onContinue} />}
+    >
       <ProgressSegments completedCount={game.roundIndex + 1} totalCount={game.rounds.length} />
       <Banner
         icon="account-voice"
@@ -24,3 +29,5 @@ export function SceneStep({ game, round, onContinue }: RoundStepProps) {
     </GameLayout>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });

@@ -71,8 +71,15 @@ function DivisiveRound({ game, round }: RoundProps) {
     <View style={styles.round}>
       <ContentText value={heading} variant="subheading" />
       <View style={styles.groups}>
-        {groupPlayersByOption(round).map((group) => (
-          <PlayerGroup key={group.join()} game={game} playerIndexes={group} isCompact />
+        {groupPlayersByOption(round).map((group, groupIndex) => (
+          <Fragment key={group.join()}>
+            {groupIndex > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t('groupGame.summary.divisive.versus')}
+              </Text>
+            )}
+            <PlayerGroup game={game} playerIndexes={group} isCompact />
+          </Fragment>
         ))}
       </View>
     </View>
@@ -98,5 +105,5 @@ export function DivisiveRoundsCard({ game }: { game: GroupGame }) {
 
 const styles = StyleSheet.create({
   round: { gap: spacing.sm },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  groups: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

@@ -13,13 +13,13 @@ import { TitleBackdrop } from '../TitleBackdrop';
 import { LeaningRow } from './LeaningRow';
 import { useAgreementTexts } from './useAgreementTexts';
 
-/** The poster takes the height that the players leave. With more, it sits beside the title. */
+/** Keyed by player count. With more players, the poster is inline with the title. */
 const CENTERED_POSTER_WIDTHS: Partial<Record<number, number>> = { 2: 150, 3: 112, 4: 88 };
 const INLINE_POSTER_WIDTH = 40;
 const MAX_PLAYER_ROW_HEIGHT = 48;
 
 /** The number of avatars that fit beside a label. The first group is shown whatever its size. */
-const MAX_AVATAR_COUNT = 5;
+const MAX_AVATAR_COUNT = 6;
 
 interface HighlightRowProps {
   game: GroupGame;
@@ -75,7 +75,7 @@ export function SummaryImage({ game }: { game: GroupGame }) {
             {titleName}
           </Text>
         </View>
-        <View>
+        <View style={styles.section}>
           <Text variant="displayItalic" isCentered>
             {headline}
           </Text>
@@ -88,7 +88,7 @@ export function SummaryImage({ game }: { game: GroupGame }) {
             <LeaningRow key={player.index} game={game} player={player} size="small" />
           ))}
         </View>
-        <View style={styles.highlights}>
+        <View style={styles.section}>
           <HighlightRow
             game={game}
             label={t('groupGame.summary.similar.title')}
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   inlineTitle: { flexDirection: 'row' },
   titleName: { flexShrink: 1 },
   players: { flexGrow: 1, justifyContent: 'space-around' },
-  highlights: { gap: spacing.xs },
+  section: { gap: spacing.xs },
   highlight: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   highlightLabel: { flex: 1 },
 });

@@ -31,7 +31,7 @@ describe('results', () => {
   it('describes a group without matching choices', async () => {
     await renderSummary(['abc', 'bca']);
     expectHeading('Worlds apart');
-    expect(screen.getByText('No two of you ever made the same choice.')).toBeOnTheScreen();
+    expect(screen.getByText('Your choices never matched.')).toBeOnTheScreen();
   });
 
   it('marks a tie in each of the three highlights', async () => {
