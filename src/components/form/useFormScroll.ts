@@ -1,6 +1,7 @@
 import { createContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
 
@@ -18,6 +19,7 @@ export type FormScroll = ReturnType<typeof useFormScroll>;
 /** Scrolls a form to its first error, and keeps the focused field above the keyboard. */
 export function useFormScroll() {
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   /** The first child of the scroll view, which contains every field. */
   const contentRef = useRef<View>(null);
@@ -52,8 +54,10 @@ export function useFormScroll() {
     const view = fieldsRef.current.get(focusedNameRef.current ?? '')?.view;
     if (!view) return;
     const { top, bottom } = await measureField(view);
+    // The keyboard overlaps the scroll view by the bottom inset.
+    const visibleHeight = viewportRef.current.height - insets.bottom;
     // Within a field that is taller than the viewport, the platform follows the caret.
-    const requiredOffset = Math.min(top, bottom - viewportRef.current.height);
+    const requiredOffset = Math.min(top, bottom - visibleHeight);
     if (requiredOffset > viewportRef.current.offset) scrollToOffset(requiredOffset);
   }
 
@@ -69,10 +73,11 @@ export function useFormScroll() {
   };
 
   const scrollProps: ScrollViewProps = {
-    scrollEventThrottle: 16,
     onScroll({ nativeEvent }) {
       viewportRef.current.offset = nativeEvent.contentOffset.y;
     },
+    // A multiline field grows with its text.
+    onContentSizeChange: () => void revealFocusedField(),
     // The keyboard shrinks the scroll view.
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;

@@ -8,7 +8,7 @@ import {
   type EditorDraft,
 } from './content';
 import { toLocalDilemma, type DilemmaFormValues } from './dilemmaForm';
-import { toLocalTitle, type TitleFormValues } from './titleForm';
+import { EMPTY_TITLE_VALUES, toLocalTitle, type TitleFormValues } from './titleForm';
 
 export const CONTENT_FILTERS = ['all', 'draft', 'unsaved', 'published', 'retired'] as const;
 export type ContentFilter = (typeof CONTENT_FILTERS)[number];
@@ -24,7 +24,7 @@ export interface ContentRow<Content = CuratorContent> {
   hasUnsavedText: boolean;
 }
 
-export interface TitleGroup {
+interface TitleGroup {
   title: ContentRow<CuratorTitle>;
   dilemmas: ContentRow<CuratorDilemma>[];
 }
@@ -60,7 +60,14 @@ export function groupByTitle(catalog: CuratorCatalog, drafts: EditorDrafts): Tit
     groups.set(title.content.id, { title, dilemmas: [] });
   }
   for (const row of listDilemmaRows(catalog.dilemmas, drafts.dilemmas)) {
-    groups.get(row.content.titleId)?.dilemmas.push(row);
+    const { titleId } = row.content;
+    // Unsaved text stays reachable, under an empty title, after someone else deletes its title.
+    const group: TitleGroup = groups.get(titleId) ?? {
+      title: { content: toLocalTitle(titleId, EMPTY_TITLE_VALUES), hasUnsavedText: false },
+      dilemmas: [],
+    };
+    group.dilemmas.push(row);
+    groups.set(titleId, group);
   }
   return [...groups.values()];
 }

@@ -13,6 +13,8 @@ import type { DilemmaFormValues } from '../../domain/curator/dilemmaForm';
 import { getOptionLetter, useLocale } from '../../i18n';
 import { spacing } from '../../theme';
 
+const BUTTON_STYLE = { size: 20, color: 'textSecondary' } as const;
+
 interface OptionCardProps {
   index: number;
   isLast: boolean;
@@ -88,8 +90,6 @@ export function OptionCard({ index, isLast, onMove, onRemove }: OptionCardProps)
     </Card>
   );
 }
-
-const BUTTON_STYLE = { size: 20, color: 'textSecondary' } as const;
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },

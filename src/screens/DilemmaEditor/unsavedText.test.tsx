@@ -122,6 +122,25 @@ it('saves the text as a new dilemma after someone deleted the original', async (
   expect(listServerScenes(app)).toEqual([LOCAL_TEXT]);
 });
 
+it('lists the text after someone deleted its title', async () => {
+  const app = await renderEditedDilemma();
+  app.server.deleteContent('title-1');
+  await reopenAfterRestart(app);
+  expect(getSceneField()).toHaveDisplayValue(LOCAL_TEXT);
+});
+
+it.each([SCENE_LABEL, 'Option A · Russian'])(
+  'renders no other field while "%s" is edited and stored',
+  async (label) => {
+    await renderEditedDilemma();
+    const getOtherFieldProps = () => screen.getByLabelText('Option B · English').props;
+    const previousProps = getOtherFieldProps();
+    await fillField(label, 'Ещё текст');
+    await advanceUi(1000);
+    expect(getOtherFieldProps()).toBe(previousProps);
+  },
+);
+
 it('keeps the text when a save reveals revoked access', async () => {
   const app = await renderEditedDilemma();
   app.getServerUser().isCurator = false;

@@ -67,7 +67,11 @@ describe('a new title', () => {
   it('leads to its first dilemma and back to what it still needs', async () => {
     await renderNewTitle();
     await pressButton('Add dilemma');
-    expect(screen.getByText(/The title still needs Russian name, year/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'The title still needs Russian name, year, English synopsis and 1 more field.',
+      ),
+    ).toBeOnTheScreen();
     await pressButton('Open');
     expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Stalker');
   });

@@ -1,25 +1,22 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { BilingualField } from '../../components/form/BilingualField';
 import { CheckboxField } from '../../components/form/CheckboxField';
 import { FormSection } from '../../components/form/FormSection';
 import { IntegerField } from '../../components/form/IntegerField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TITLE_TYPES } from '../../domain/catalog';
-import { listDilemmaRows } from '../../domain/curator/catalogRows';
 import type { CuratorDilemma, CuratorTitle } from '../../domain/curator/content';
 import { useLocalizeField } from '../../i18n';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { useAppSelector } from '../../store';
 import { selectEditorDrafts } from '../../store/curator/editorDraftsSlice';
-import { CuratorDilemmaRow } from '../shared/curator/CuratorDilemmaRow';
 import { EditorLayout } from '../shared/curator/EditorLayout';
 import type { EditorTarget } from '../shared/curator/useContentEditor';
 import { PosterField } from './PosterField';
 import { TagsField } from './TagsField';
+import { TitleDilemmas } from './TitleDilemmas';
 import { UploadProgress } from './UploadProgress';
 import { useTitleEditor } from './useTitleEditor';
 
@@ -33,11 +30,10 @@ export function TitleForm({ dilemmas, ...target }: TitleFormProps) {
   const navigation = useStackNavigation();
   const localizeField = useLocalizeField();
   const { editor, isUploading, uploadPercentage } = useTitleEditor(target);
-  const dilemmaDrafts = useAppSelector((state) => selectEditorDrafts(state).dilemmas);
-  const dilemmaRows = listDilemmaRows(dilemmas, dilemmaDrafts).filter(
-    ({ content }) => content.titleId === id,
+  const hasUnsavedDilemma = useAppSelector((state) =>
+    Object.values(selectEditorDrafts(state).dilemmas).some(({ values }) => values.titleId === id),
   );
-  const hasDilemmas = dilemmaRows.length > 0;
+  const hasDilemmas = dilemmas.length > 0 || hasUnsavedDilemma;
 
   /** Saves the title first, because a dilemma is published with the stored title. */
   function addDilemma() {
@@ -49,7 +45,7 @@ export function TitleForm({ dilemmas, ...target }: TitleFormProps) {
     }
   }
 
-  const addAction = { label: t('curator.addDilemma'), onPress: addDilemma };
+  const addAction = { label: t('curator.addFirstDilemma'), onPress: addDilemma };
   const typeOptions = TITLE_TYPES.map((type) => ({
     value: type,
     label: t(`common.titleTypes.${type}`),
@@ -63,16 +59,7 @@ export function TitleForm({ dilemmas, ...target }: TitleFormProps) {
       primaryAction={hasDilemmas ? undefined : addAction}
       progress={isUploading && <UploadProgress percentage={uploadPercentage} />}
     >
-      {hasDilemmas && (
-        <FormSection title={t('curator.sections.dilemmas')}>
-          <View>
-            {dilemmaRows.map((row) => (
-              <CuratorDilemmaRow key={row.content.id} {...row} />
-            ))}
-            <Button {...addAction} icon="plus" variant="secondary" />
-          </View>
-        </FormSection>
-      )}
+      {hasDilemmas && <TitleDilemmas titleId={id} dilemmas={dilemmas} onAdd={addDilemma} />}
       <FormSection title={t('curator.sections.about')}>
         <PosterField stored={stored} onRetry={() => editor.submitForm({ isPublishing: false })} />
         <Controller

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Text } from '../../../components/Text';
 import type { ContentStatus } from '../../../domain/curator/content';
 import { selectIsOnline, useAppSelector } from '../../../store';
-import { spacing } from '../../../theme';
+import { spacing, useIsNarrowLayout } from '../../../theme';
 import { StatusBadges } from './StatusBadges';
 
 interface EditorNoticesProps {
@@ -23,6 +23,8 @@ export function EditorNotices({ titleName, status, isRestored, onDiscard }: Edit
   const { t } = useTranslation();
   const { isDirty } = useFormState();
   const isOnline = useAppSelector(selectIsOnline);
+  // With the name on its own line, the first keystroke adds a badge without moving the fields.
+  const isNarrow = useIsNarrowLayout();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmDiscard() {
@@ -33,7 +35,11 @@ export function EditorNotices({ titleName, status, isRestored, onDiscard }: Edit
   return (
     <>
       <View style={styles.status}>
-        <Text color="textSecondary" numberOfLines={1} style={styles.titleName}>
+        <Text
+          color="textSecondary"
+          numberOfLines={1}
+          style={isNarrow ? styles.fullWidth : styles.fill}
+        >
           {titleName || t('curator.untitled')}
         </Text>
         <StatusBadges status={status} hasUnsavedText={isDirty} />
@@ -62,5 +68,6 @@ export function EditorNotices({ titleName, status, isRestored, onDiscard }: Edit
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  titleName: { flex: 1, minWidth: '25%' },
+  fill: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

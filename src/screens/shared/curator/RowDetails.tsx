@@ -23,7 +23,7 @@ export function RowDetails({ content, hasUnsavedText, facts }: RowDetailsProps) 
   const summary = [
     ...facts,
     content.status !== 'draft' && t('curator.voteCount', { count: voteCount }),
-    status === 'draft' && missingFields.length === 0 && t('curator.readyToPublish'),
+    status === 'draft' && missingFields.length === 0 && t('curator.complete'),
   ];
   return (
     <View style={styles.details}>

@@ -25,5 +25,5 @@ export function describeMissingFields(
   });
   const fields = names.slice(0, MAX_LISTED_FIELD_COUNT).join(', ');
   const remainingCount = names.length - MAX_LISTED_FIELD_COUNT;
-  return remainingCount > 0 ? t('curator.andMore', { fields, remainingCount }) : fields;
+  return remainingCount > 0 ? t('curator.andMore', { fields, count: remainingCount }) : fields;
 }

@@ -153,7 +153,9 @@ export function useContentEditor<Values extends FieldValues, Content extends Cur
     }
     const baseVersion = draft.getBaseVersion();
     const sendRequest = () => sendValues(values, intent, baseVersion);
-    if (options.confirmsVotedChanges && baseVersion !== null && draft.hasChanges()) {
+    // After a lost response to its creation, content is stored although `baseVersion` is null.
+    const isNew = !stored && baseVersion === null;
+    if (options.confirmsVotedChanges && !isNew && draft.hasChanges()) {
       // Votes may have arrived since the form was opened.
       const latest = await unwrapResult(reloadContent(id));
       if (latest.voteCount > 0) {
