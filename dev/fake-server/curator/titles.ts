@@ -36,7 +36,11 @@ export function getTitle(database: Database, id: string): CuratorTitle {
   if (!row) throw new HttpError('notFound');
   const tags = database.tags
     .filter(({ titleId }) => titleId === id)
-    .map(({ axis, direction, strength }) => ({ axis, direction, strength }));
+    .map(({ axis, direction, strength }): Schemas['TitleTag'] => ({
+      axis,
+      direction: direction < 0 ? -1 : 1,
+      strength,
+    }));
   return {
     ...row,
     tags: sortTags(tags),
