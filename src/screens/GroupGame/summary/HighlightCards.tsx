@@ -66,6 +66,7 @@ export function OutliersCard({ game }: { game: GroupGame }) {
 }
 
 function DivisiveRound({ game, round }: RoundProps) {
+  const { t } = useTranslation();
   const heading = useRoundHeading(game, round);
   return (
     <View style={styles.round}>
