@@ -21,8 +21,8 @@ export type StackParamList = CuratorParamList &
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     Title: { titleId: string };
     Dilemma: { dilemmaId: string };
-    /** `deltas` is present when the answer was confirmed just now. */
-    Result: { dilemmaId: string; deltas?: AxisDelta[] };
+    /** `confirmation` is present when the answer was confirmed just now. */
+    Result: { dilemmaId: string; confirmation?: { optionId: string; deltas: AxisDelta[] } };
     Concepts: undefined;
     Concept: { conceptId: string };
     Axis: { axis: Axis };

@@ -17,7 +17,7 @@ export function DemographicsScreen({ navigation }: ScreenProps<'Demographics'>) 
   const [submitDemographics] = useThunk(saveDemographics, {
     onSuccess() {
       showSuccessToast(t('demographics.saved'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
   const footer = (

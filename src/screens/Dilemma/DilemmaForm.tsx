@@ -28,9 +28,12 @@ export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps
   const isReadOnly = chosenOptionId !== undefined && draftOptionId === undefined;
 
   const [submitAnswer] = useThunk(confirmAnswer, {
-    onSuccess(deltas) {
+    onSuccess(deltas, [{ optionId }]) {
       haptics.playConfirmation();
-      navigation.replace('Result', { dilemmaId, deltas });
+      // `replace` acts on the focused screen, which Back or a link can change during the write.
+      if (navigation.isFocused()) {
+        navigation.replace('Result', { dilemmaId, confirmation: { optionId, deltas } });
+      }
     },
   });
 

@@ -73,7 +73,9 @@ export function HistoryCard() {
           localizeField(title, 'name').text,
           selectedDate,
           selectedScore,
-        ].join(', ')}
+        ]
+          .filter(Boolean)
+          .join(', ')}
       />
       <Divider />
       <Touchable

@@ -1,5 +1,5 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
@@ -15,35 +15,34 @@ import { Text } from '../../components/Text';
 import { listLeanings } from '../../domain/archetypes';
 import { AXES } from '../../domain/axes';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { refreshAccount, selectProfile, useAppDispatch, useAppSelector } from '../../store';
+import { selectProfile, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
+import { CatalogSyncPlaceholder } from '../shared/CatalogSyncPlaceholder';
 import { useBrowseAction } from '../shared/useBrowseAction';
 import { ArchetypeSummary } from './ArchetypeSummary';
 import { ChallengeFilms } from './ChallengeFilms';
 import { Comparisons } from './Comparisons';
 import { HistoryCard } from './HistoryCard';
+import { useProfileSync } from './useProfileSync';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
+  const { isAwaitingCatalog } = useProfileSync();
   const browseAction = useBrowseAction();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
-
-  // The profile renders from local votes. This adds the answers given on other phones.
-  useFocusEffect(
-    useCallback(() => {
-      void dispatch(refreshAccount());
-    }, [dispatch]),
-  );
 
   if (profile.answerCount === 0) {
     return (
       <Screen>
         <LargeTitle title={t('common.tabs.Profile')} />
-        <EmptyState icon="drama-masks" title={t('profile.empty')} action={browseAction} />
+        {isAwaitingCatalog ? (
+          <CatalogSyncPlaceholder />
+        ) : (
+          <EmptyState icon="drama-masks" title={t('profile.empty')} action={browseAction} />
+        )}
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ContentText } from '../../components/ContentText';
 import { DiscussionCard } from '../../components/dilemma/DiscussionCard';
+import { EmptyState } from '../../components/EmptyState';
 import { Overline } from '../../components/Overline';
 import { DeltaChips } from '../../components/profile/DeltaChips';
 import { Screen } from '../../components/Screen';
@@ -31,33 +32,55 @@ import { useShareLinkAction } from '../shared/useShareLinkAction';
 import { OutcomeCard } from './OutcomeCard';
 import { ResultActions } from './ResultActions';
 
-export function ResultScreen({ route }: ScreenProps<'Result'>) {
-  const { dilemmaId, deltas } = route.params;
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
+  const { dilemmaId, confirmation } = route.params;
   const { t } = useTranslation();
   const dilemma = useAppSelector((state) => selectDilemma(state, dilemmaId));
   const title = useAppSelector((state) => dilemma && selectTitle(state, dilemma.titleId));
   const option = useAppSelector((state) => selectChosenOption(state, dilemmaId));
-  if (!dilemma || !title || !option) {
+  if (!dilemma || !title) {
     return <UnavailableScreen heading={t('result.unavailable')} isRetired />;
+  }
+  // The answer can be removed or changed while this screen is in the stack.
+  if (!option) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <EmptyState
+          icon="drama-masks"
+          title={t('dilemma.removal.done')}
+          action={{
+            label: t('stats.browser.openDilemma'),
+            onPress: () => navigation.replace('Dilemma', { dilemmaId }),
+          }}
+        />
+      </Screen>
+    );
   }
   return (
     <ResultContent
       dilemma={dilemma}
       title={title}
       option={option}
-      deltas={deltas ?? listOptionDirections(option)}
+      confirmedDeltas={confirmation?.optionId === option.id ? confirmation.deltas : undefined}
     />
   );
+}
+
+function AnnouncedDeltaChips({ deltas }: { deltas: AxisDelta[] }) {
+  const { t } = useTranslation();
+  const directions = deltas.map(({ pole }) => t(`common.towardPole.${pole}`));
+  useAnnouncement(`${t('result.saved')} ${directions.join(', ')}`);
+  return <DeltaChips deltas={deltas} />;
 }
 
 interface ResultContentProps {
   dilemma: Dilemma;
   title: Title;
   option: DilemmaOption;
-  deltas: AxisDelta[];
+  confirmedDeltas: AxisDelta[] | undefined;
 }
 
-function ResultContent({ dilemma, title, option, deltas }: ResultContentProps) {
+function ResultContent({ dilemma, title, option, confirmedDeltas }: ResultContentProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const localizeField = useLocalizeField();
@@ -66,8 +89,6 @@ function ResultContent({ dilemma, title, option, deltas }: ResultContentProps) {
   const isRejected = useAppSelector(
     (state) => selectVote(state, dilemma.id)?.syncState === 'failed',
   );
-  const directions = deltas.map(({ pole }) => t(`common.towardPole.${pole}`));
-  useAnnouncement(`${t('result.saved')} ${directions.join(', ')}`);
   return (
     <Screen
       header={<ScreenHeader title={heading.text} action={shareAction} />}
@@ -87,7 +108,11 @@ function ResultContent({ dilemma, title, option, deltas }: ResultContentProps) {
       <View style={styles.choice}>
         <Overline label={t('result.yourChoice')} />
         <ContentText value={localizeField(option, 'text')} variant="headline" />
-        <DeltaChips deltas={deltas} />
+        {confirmedDeltas ? (
+          <AnnouncedDeltaChips deltas={confirmedDeltas} />
+        ) : (
+          <DeltaChips deltas={listOptionDirections(option)} />
+        )}
       </View>
       <Card>
         <StatsPanel dilemma={dilemma} chosenOptionId={option.id} />

@@ -15,6 +15,13 @@ import { SignInLayout } from './SignInLayout';
 const CODE_LENGTH = 6;
 const RESEND_COOLDOWN_MS = 60_000;
 
+/** A complete code that is pasted or autofilled after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  return (appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits).slice(0, CODE_LENGTH);
+}
+
 export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -42,7 +49,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
 
   /** The input has no maxLength, which would truncate a pasted "123 456" before this runs. */
   function changeCode(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseCode(text, code);
     setCode(digits);
     setError(undefined);
     if (digits.length === CODE_LENGTH && digits !== code) verifyCode({ email, code: digits });

@@ -7,34 +7,41 @@ import { requestEmailCode } from '../../store';
 import { useThunk } from '../shared/useThunk';
 import { SignInLayout } from './SignInLayout';
 
-const emailSchema = string().trim().required().email();
+// `email()` alone accepts a domain without a dot.
+const emailSchema = string().required().email().matches(/@.+\./);
 
 interface EmailStepProps {
   email: string;
   onChangeEmail: (email: string) => void;
-  onCodeSent: () => void;
+  onCodeSent: (recipient: string) => void;
 }
 
 export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps) {
   const { t } = useTranslation();
   const [error, setError] = useState<string>();
+  const recipient = email.trim().toLowerCase();
   const [requestCode, isSending] = useThunk(requestEmailCode, {
-    onSuccess: onCodeSent,
+    onSuccess: () => onCodeSent(recipient),
     onError(message, failure) {
       const code = failure.kind === 'server' ? failure.code : null;
       if (code === 'codeCooldown') {
         // The code that was sent less than a minute ago is still valid.
-        onCodeSent();
+        onCodeSent(recipient);
       } else {
         setError(code === 'validationFailed' ? t('signIn.emailInvalid') : message);
       }
     },
   });
 
+  function changeEmail(text: string) {
+    setError(undefined);
+    onChangeEmail(text);
+  }
+
   function submitEmail() {
-    const isValid = emailSchema.isValidSync(email);
+    const isValid = emailSchema.isValidSync(recipient);
     setError(isValid ? undefined : t('signIn.emailInvalid'));
-    if (isValid) requestCode(email);
+    if (isValid) requestCode(recipient);
   }
 
   return (
@@ -47,7 +54,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }: EmailStepProps) 
         label={t('signIn.emailLabel')}
         value={email}
         error={error}
-        onChangeText={onChangeEmail}
+        onChangeText={changeEmail}
         onSubmitEditing={submitEmail}
         inputMode="email"
         autoComplete="email"

@@ -5,10 +5,10 @@ import { EmailStep } from './EmailStep';
 
 export function SignInScreen() {
   const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  return isCodeSent ? (
-    <CodeStep email={email.trim().toLowerCase()} onChangeEmail={() => setIsCodeSent(false)} />
+  const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
+  return codeRecipient !== null ? (
+    <CodeStep email={codeRecipient} onChangeEmail={() => setCodeRecipient(null)} />
   ) : (
-    <EmailStep email={email} onChangeEmail={setEmail} onCodeSent={() => setIsCodeSent(true)} />
+    <EmailStep email={email} onChangeEmail={setEmail} onCodeSent={setCodeRecipient} />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showSuccessToast } from '../../components/Toast';
+import { useBlurListener } from '../../navigation/useBlurListener';
 import { useThunk, type AsyncAction } from './useThunk';
 
 interface ThunkConfirmSheetProps {
@@ -29,6 +30,13 @@ export function ThunkConfirmSheet({
     },
     onError: (message) => setError(message),
   });
+
+  /** A pending thunk cannot be cancelled, and only this sheet can show its error. */
+  function cancelAction() {
+    if (!isPending) onClose();
+  }
+  useBlurListener(cancelAction);
+
   return (
     <ConfirmSheet
       {...texts}
@@ -36,7 +44,7 @@ export function ThunkConfirmSheet({
       isLoading={isPending}
       error={isPending ? undefined : error}
       onConfirm={() => dispatchThunk()}
-      onCancel={onClose}
+      onCancel={cancelAction}
     />
   );
 }

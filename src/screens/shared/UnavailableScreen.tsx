@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { describeFailure } from '../../i18n';
-import { selectCatalogSync, syncCatalog, useAppDispatch, useAppSelector } from '../../store';
-import { radii, spacing } from '../../theme';
+import { selectCatalogSync, useAppSelector } from '../../store';
+import { CatalogSyncPlaceholder } from './CatalogSyncPlaceholder';
 import { ScreenHeader } from './ScreenHeader';
 import { useBrowseAction } from './useBrowseAction';
 
@@ -18,8 +15,7 @@ interface UnavailableScreenProps {
 
 function UnavailableContent({ heading, isRetired }: UnavailableScreenProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { status, failure } = useAppSelector(selectCatalogSync);
+  const { status } = useAppSelector(selectCatalogSync);
   const browseAction = useBrowseAction();
 
   if (isRetired || status === 'succeeded') {
@@ -32,24 +28,7 @@ function UnavailableContent({ heading, isRetired }: UnavailableScreenProps) {
       />
     );
   }
-  if (failure) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('title.unavailable.notDownloaded')}
-        message={describeFailure(t, failure)}
-        action={{ label: t('common.retry'), onPress: () => void dispatch(syncCatalog()) }}
-      />
-    );
-  }
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock width="60%" height={32} />
-      <SkeletonBlock height={160} borderRadius={radii.card} />
-      <SkeletonBlock height={68} borderRadius={radii.card} />
-      <SkeletonBlock height={68} borderRadius={radii.card} />
-    </Skeleton>
-  );
+  return <CatalogSyncPlaceholder />;
 }
 
 /** Replaces a screen whose title, dilemma or concept is not in the published catalog. */
@@ -60,5 +39,3 @@ export function UnavailableScreen(props: UnavailableScreenProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

@@ -20,8 +20,8 @@ export type AsyncAction<Result> = ThunkAction<
   UnknownAction
 >;
 
-interface ThunkCallbacks<Result> {
-  onSuccess?: (result: Result) => void;
+interface ThunkCallbacks<Result, Arguments extends unknown[]> {
+  onSuccess?: (result: Result, args: Arguments) => void;
   /** Receives the translated message. The default shows it in a toast. */
   onError?: (message: string, failure: Failure) => void;
 }
@@ -29,7 +29,7 @@ interface ThunkCallbacks<Result> {
 /** Returns a function that dispatches the thunk and ignores calls while one is pending. */
 export function useThunk<Result, Arguments extends unknown[]>(
   createAction: (...args: Arguments) => AsyncAction<Result>,
-  { onSuccess, onError = showErrorToast }: ThunkCallbacks<NoInfer<Result>> = {},
+  { onSuccess, onError = showErrorToast }: ThunkCallbacks<NoInfer<Result>, NoInfer<Arguments>> = {},
 ) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -47,7 +47,7 @@ export function useThunk<Result, Arguments extends unknown[]>(
       if ('error' in action) {
         onError(describeFailure(t, action.error), action.error);
       } else {
-        onSuccess?.(action.payload);
+        onSuccess?.(action.payload, args);
       }
     });
   }
