@@ -1,16 +1,275 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { pressButton, renderApp, renderOnboardedApp } from '../dev/testing/renderApp';
+import { createFakeServer } from '../dev/fake-server/createFakeServer';
+import { pressAndroidBack } from '../dev/testing/androidBack';
+import { buildCatalog, buildTitle } from '../dev/testing/builders';
+import {
+  createCatalogServer,
+  getHeading,
+  launchAnsweredApp,
+  listTexts,
+  renderAnsweredApp,
+} from '../dev/testing/playerActions';
+import {
+  advanceUi,
+  fillField,
+  pressButton,
+  pressElement,
+  renderApp,
+  renderOnboardedApp,
+} from '../dev/testing/renderApp';
+import { createTestDevice } from '../dev/testing/testDevice';
 
-it('leads from Welcome through Onboarding to the catalog', async () => {
-  await renderApp();
-  await pressButton('Continue');
-  await pressButton('Skip');
-  expect(screen.getByRole('button', { name: /Name of title-1/ })).toBeVisible();
+const SEARCH_LABEL = 'What did you just watch?';
+const ALL_TITLE_NAMES = ['Name of title-1', 'Name of title-2', 'Name of title-3'];
+
+function listTitleNames() {
+  return listTexts(/^Name of title/);
+}
+
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await advanceUi();
+}
+
+describe('Welcome', () => {
+  it('states that the app is not therapy', async () => {
+    await renderApp();
+    expect(screen.getByText(/Not a substitute for therapy/)).toBeOnTheScreen();
+  });
+
+  it('starts in the language of the device', async () => {
+    await renderApp({ device: createTestDevice({ languageCodes: ['ru'] }) });
+    expect(screen.getByRole('radio', { name: 'Русский' })).toBeChecked();
+  });
+
+  it('keeps the selected language after a restart', async () => {
+    const app = await renderApp();
+    await pressElement('radio', 'Русский');
+    await renderApp(app);
+    expect(screen.getByRole('button', { name: 'Продолжить' })).toBeOnTheScreen();
+  });
+
+  it('creates the account only after Continue', async () => {
+    const { server } = await renderApp();
+    expect(server.database.users.size).toBe(0);
+    await pressButton('Continue');
+    expect(server.database.users.size).toBe(1);
+  });
+
+  it('reports a failed storage write and stays open', async () => {
+    const { device } = await renderApp();
+    device.faults.isStorageFull = true;
+    await pressButton('Continue');
+    expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  });
 });
 
-it('opens a title from Home', async () => {
-  await renderOnboardedApp();
-  await pressButton(/Name of title-1/);
-  expect(screen.getByText('Synopsis of title-1')).toBeVisible();
+describe('Onboarding', () => {
+  async function renderOnboarding() {
+    const app = await renderApp();
+    await pressButton('Continue');
+    return app;
+  }
+
+  it('uploads the age band and the country on Save', async () => {
+    const { getServerUser } = await renderOnboarding();
+    await pressElement('radio', '25–34');
+    await pressButton('Choose a country');
+    await fillField('Search countries', ' ГЕРМАН');
+    await pressElement('radio', 'Germany');
+    await pressButton('Save');
+    expect(getServerUser()).toMatchObject({ ageBand: '25-34', country: 'DE' });
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('discards the selection on Skip', async () => {
+    const { getServerUser } = await renderOnboarding();
+    await pressElement('radio', '25–34');
+    await pressButton('Skip');
+    expect(getServerUser()).toMatchObject({ ageBand: null, country: null });
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('explains a country search without matches', async () => {
+    await renderOnboarding();
+    await pressButton('Choose a country');
+    await fillField('Search countries', 'Atlantis');
+    expect(screen.getByText(/No country has that name/)).toBeOnTheScreen();
+  });
+
+  it('closes only the country sheet on Android back', async () => {
+    await renderOnboarding();
+    await pressElement('radio', '18–24');
+    await pressButton('Choose a country');
+    await pressAndroidBack();
+    expect(screen.queryByLabelText('Search countries')).toBeNull();
+    expect(screen.getByRole('radio', { name: '18–24' })).toBeChecked();
+  });
+
+  it('opens again after a restart', async () => {
+    await renderApp(await renderOnboarding());
+    expect(getHeading('A little about you')).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  it('shows a skeleton while the first catalog page loads', async () => {
+    const server = createCatalogServer();
+    server.injectFault({ type: 'hang' }, { route: 'GET /catalog' });
+    await renderOnboardedApp({ server });
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('offers a player only Check again for an empty catalog', async () => {
+    const { server } = await renderOnboardedApp({ server: createFakeServer() });
+    expect(getHeading('No dilemmas yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add title' })).toBeNull();
+    server.saveContent(buildCatalog(1, 1));
+    await pressButton('Check again');
+    expect(listTitleNames()).toEqual(['Name of title-1']);
+  });
+
+  it('loads the catalog on Retry after a server error', async () => {
+    const server = createCatalogServer();
+    server.injectFault({ type: 'error', code: 'internalError' }, { route: 'GET /catalog' });
+    await renderOnboardedApp({ server });
+    expect(getHeading('Couldn’t load the catalog')).toBeOnTheScreen();
+    server.clearFaults();
+    await pressButton('Retry');
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('downloads the catalog when an offline installation connects', async () => {
+    const app = await renderOnboardedApp({ device: createTestDevice({ isOnline: false }) });
+    expect(getHeading('No dilemmas yet')).toBeOnTheScreen();
+    await app.setOnline(true);
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+    expect(screen.queryByText(/You’re offline/)).toBeNull();
+  });
+
+  it('shows the cached catalog under a banner after an offline restart', async () => {
+    const app = await renderOnboardedApp();
+    await app.setOnline(false);
+    await renderApp(app);
+    expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('applies catalog changes on pull to refresh', async () => {
+    const { server } = await renderOnboardedApp();
+    server.saveContent({ titles: [buildTitle({ id: 'title-3', status: 'retired' })] });
+    await pullToRefresh();
+    expect(listTitleNames()).toEqual(['Name of title-1', 'Name of title-2']);
+  });
+
+  it('keeps the titles and reports a failed refresh', async () => {
+    const { server } = await renderOnboardedApp();
+    server.injectFault({ type: 'refuseConnection' });
+    await pullToRefresh();
+    expect(screen.getByText(/Couldn’t reach the server/)).toBeOnTheScreen();
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('labels a title with its year, type and progress', async () => {
+    await renderAnsweredApp(['dilemma-1-a']);
+    expect(screen.getByLabelText('Name of title-1, 2008, Film, 1 of 2 answered')).toBeOnTheScreen();
+  });
+
+  it('finds a title by its Russian name in the English interface', async () => {
+    await renderOnboardedApp();
+    await fillField(SEARCH_LABEL, 'НАЗВАНИЕ title-2 ');
+    expect(listTitleNames()).toEqual(['Name of title-2']);
+  });
+
+  it('resets the query and the filter when nothing matches', async () => {
+    await renderOnboardedApp();
+    await pressElement('radio', 'Series');
+    await fillField(SEARCH_LABEL, 'casablanca');
+    expect(getHeading('Nothing found')).toBeOnTheScreen();
+    await pressButton('Show all titles');
+    expect(listTitleNames()).toHaveLength(3);
+  });
+
+  it('hides only completed titles under Unanswered', async () => {
+    await renderAnsweredApp(['dilemma-1-a', 'dilemma-2-a', 'dilemma-3-a']);
+    await pressElement('radio', 'Unanswered');
+    expect(listTitleNames()).toEqual(['Name of title-2', 'Name of title-3']);
+  });
+
+  it('states under Unanswered that every dilemma is answered', async () => {
+    await renderAnsweredApp(['dilemma-1-a'], createFakeServer(buildCatalog(1, 1)));
+    await pressElement('radio', 'Unanswered');
+    expect(getHeading('You’ve answered everything')).toBeOnTheScreen();
+  });
+
+  it('opens the most recent unfinished title from the Continue card', async () => {
+    await renderAnsweredApp(['dilemma-1-a', 'dilemma-3-a']);
+    await pressButton(/1 dilemma left/);
+    expect(screen.getByText('Synopsis of title-2')).toBeOnTheScreen();
+  });
+});
+
+describe('a start-up failure', () => {
+  it('shows the stored answers after Retry succeeds', async () => {
+    const app = await launchAnsweredApp(['dilemma-1-a']);
+    app.device.faults.isKeychainLocked = true;
+    await renderApp(app);
+    expect(getHeading('Couldn’t open your answers')).toBeOnTheScreen();
+    app.device.faults.isKeychainLocked = false;
+    await pressButton('Retry');
+    expect(screen.getByLabelText(/Name of title-1.*1 of 2 answered/)).toBeOnTheScreen();
+  });
+
+  it('writes nothing while the votes are unreadable', async () => {
+    const app = await launchAnsweredApp(['dilemma-1-a']);
+    const expectedItems = new Map(app.device.storedItems);
+    app.device.faults.unreadableKeys.add('account/votes/0');
+    await renderApp(app);
+    await pressButton('Retry');
+    expect(getHeading('Couldn’t open your answers')).toBeOnTheScreen();
+    expect(app.device.storedItems).toEqual(expectedItems);
+  });
+});
+
+describe('AccountRecovery', () => {
+  /** An Android restore brings the storage without the keychain. */
+  async function renderRestoredApp() {
+    const app = await launchAnsweredApp(['dilemma-1-a']);
+    await app.signIn('player@example.com');
+    app.device.keychain.secret = null;
+    return renderApp(app);
+  }
+
+  it('opens when the server rejects the refresh token', async () => {
+    const app = await launchAnsweredApp(['dilemma-1-a']);
+    app.server.database.users.clear();
+    await renderApp(app);
+    expect(getHeading('You’ve been signed out')).toBeOnTheScreen();
+    expect(app.server.database.users.size).toBe(0);
+  });
+
+  it('names the address of a linked account', async () => {
+    await renderRestoredApp();
+    expect(screen.getByText(/sign in again as player@example.com/)).toBeOnTheScreen();
+  });
+
+  it('uploads the kept answers to a new account', async () => {
+    const { getServerUser, listServerVotes } = await renderRestoredApp();
+    await pressButton('Keep my answers');
+    expect(screen.getByLabelText(/Name of title-1.*1 of 2 answered/)).toBeOnTheScreen();
+    expect(getServerUser().email).toBeNull();
+    expect(listServerVotes()).toMatchObject([{ optionId: 'dilemma-1-a' }]);
+  });
+
+  it('erases the answers only after a confirmation', async () => {
+    const { device } = await renderRestoredApp();
+    await pressButton('Start over');
+    expect(device.storedItems.has('account/votes/0')).toBe(true);
+    await pressButton('Erase and start over');
+    expect(device.storedItems.has('account/votes/0')).toBe(false);
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
 });
