@@ -1,12 +1,11 @@
 import {
   getSqlState,
   isDatabaseUnavailable,
+  SQL_STATES,
   unwrapQueryError,
 } from '../database/database-errors.js';
 import { connectDatabase, type PooledDatabase } from '../database/database.js';
 import { parseDatabaseUrl } from '../settings/settings.js';
-
-const UNDEFINED_TABLE = '42P01';
 
 function getErrorMessage(error: unknown): string {
   const cause = unwrapQueryError(error);
@@ -37,7 +36,7 @@ export function runDatabaseCommand(
       if (isDatabaseUnavailable(error)) {
         throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${getErrorMessage(error)}`);
       }
-      if (getSqlState(error) === UNDEFINED_TABLE) {
+      if (getSqlState(error) === SQL_STATES.undefinedTable) {
         throw new Error(`Run "npm run db:migrate" first: ${getErrorMessage(error)}`);
       }
       throw error;

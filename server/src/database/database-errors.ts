@@ -1,8 +1,17 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-/** SQLSTATE classes: connection, authorization, unknown database, resources, operator action. */
-const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|57)/;
+export const SQL_STATES = {
+  foreignKeyViolation: '23503',
+  undefinedTable: '42P01',
+  lockTimeout: '55P03',
+} as const;
+
+/**
+ * The classes connection, authorization, unknown database, resources and operator action, and
+ * the idle transaction and lock timeouts.
+ */
+const UNAVAILABLE_SQL_STATE = /^(08|28|3D|53|57|25P03|55P03)/;
 const NETWORK_ERROR_CODE =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
 /** node-postgres reports lost connections and pool timeouts as plain errors without a code. */
@@ -17,6 +26,10 @@ export function unwrapQueryError(error: unknown): unknown {
 export function getSqlState(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return getSqlState(error) === SQL_STATES.lockTimeout;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -9,7 +9,7 @@ export const InjectDatabase = () => Inject(DATABASE);
 
 // A suspended instance releases its locks before a statement that waits for them times out, and
 // both happen within the app's 5 s request timeout.
-const IDLE_TRANSACTION_TIMEOUT_MS = 3000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 2500;
 const STATEMENT_TIMEOUT_MS = 4500;
 /** Measured by the client, for a database host that accepts data and never responds. */
 const QUERY_TIMEOUT_MS = 5000;

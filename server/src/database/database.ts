@@ -1,14 +1,15 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { ExtractTablesWithRelations } from 'drizzle-orm';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { isDatabaseUnavailable } from './database-errors.js';
+import { isDatabaseUnavailable, isLockTimeout } from './database-errors.js';
 import * as schema from './schema/index.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 4000;
+const MAX_TRANSACTION_ATTEMPTS = 9;
 const DRIZZLE_CONFIG = { schema, casing: 'snake_case' } as const;
 
 /** Runs queries: the connection pool or an open transaction. */
@@ -32,22 +33,40 @@ export function connectDatabase(
   pool.on('connect', (client) => client.on('error', onConnectionError));
 
   const database = drizzle({ client: pool, ...DRIZZLE_CONFIG });
-  // Drizzle's own pooled transaction never releases a client on which BEGIN fails, so restarts of
-  // PostgreSQL under load would exhaust the pool.
+  // A transaction that sets `lock_timeout` and exceeds it is rolled back and run again.
   database.transaction = async (callback, config) => {
-    const client = await pool.connect();
-    try {
-      const result = await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(callback, config);
-      client.release();
-      return result;
-    } catch (error) {
-      // After a timeout the transaction may still be open, so the client must not be reused.
-      const shouldDestroy = isDatabaseUnavailable(error);
-      client.release(shouldDestroy);
-      throw error;
+    for (let attemptCount = 1; attemptCount < MAX_TRANSACTION_ATTEMPTS; attemptCount += 1) {
+      try {
+        return await runTransaction(pool, callback, config);
+      } catch (error) {
+        if (!isLockTimeout(error)) throw error;
+      }
     }
+    return runTransaction(pool, callback, config);
   };
   return database;
+}
+
+/**
+ * Drizzle's own pooled transaction never releases a client on which BEGIN fails, so restarts of
+ * PostgreSQL under load would exhaust the pool.
+ */
+async function runTransaction<Result>(
+  pool: pg.Pool,
+  callback: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    const result = await drizzle({ client, ...DRIZZLE_CONFIG }).transaction(callback, config);
+    client.release();
+    return result;
+  } catch (error) {
+    // After a client-side timeout the transaction may still be open, so the client is not reused.
+    const shouldDestroy = isDatabaseUnavailable(error) && !isLockTimeout(error);
+    client.release(shouldDestroy);
+    throw error;
+  }
 }
 
 export async function migrateDatabase(database: PooledDatabase): Promise<void> {

@@ -16,6 +16,12 @@ export const ADD_TO_TALLY = {
   set: { count: sql`${voteTallies.count} + excluded.count` },
 };
 
+/**
+ * Without it, the waiting transactions of a suspended instance would acquire the locks in turn,
+ * and each would hold them for the idle transaction timeout. A running instance retries.
+ */
+const SET_LOCK_TIMEOUT = sql`set local lock_timeout = '500 ms'`;
+
 function toTallyRows({ demographics, votes }: Contribution, count: number) {
   return votes
     .filter((vote) => vote.optionId !== null)
@@ -40,6 +46,8 @@ export async function updateTallies(
     ...removed.flatMap((contribution) => toTallyRows(contribution, -1)),
     ...added.flatMap((contribution) => toTallyRows(contribution, 1)),
   ];
+  if (rows.length === 0) return;
+  await transaction.execute(SET_LOCK_TIMEOUT);
   await transaction
     .insert(voteTallies)
     .select(

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getSqlState } from '../database/database-errors.js';
+import { getSqlState, SQL_STATES } from '../database/database-errors.js';
 import type { Transaction } from '../database/database.js';
 import type { User } from '../database/schema/index.js';
 import { ApiError, UserNotFoundError } from '../errors/api-error.js';
@@ -8,8 +8,6 @@ import { updateTallies } from './tallies.js';
 import { VotesRepository, type VoteWrite } from './votes.repository.js';
 import { mergeVotes } from './votes.rules.js';
 import type { Vote } from './votes.schemas.js';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 function createInvalidOptionError(dilemmaId: string): ApiError {
   return new ApiError('optionInvalid', `optionId is not an option of dilemma ${dilemmaId}.`, [
@@ -26,7 +24,7 @@ export class VotesService {
   async writeVote(write: VoteWrite): Promise<Vote> {
     const row = await this.repository.writeVote(write).catch((error: unknown) => {
       // A curator removed the option while the statement waited for the dilemma's lock.
-      const isOptionRemoved = getSqlState(error) === FOREIGN_KEY_VIOLATION;
+      const isOptionRemoved = getSqlState(error) === SQL_STATES.foreignKeyViolation;
       throw isOptionRemoved ? createInvalidOptionError(write.dilemmaId) : error;
     });
     if (!row) throw new UserNotFoundError();

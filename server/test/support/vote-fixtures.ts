@@ -15,7 +15,7 @@ import { ADD_TO_TALLY } from '../../src/votes/tallies.js';
 export async function insertTitle(database: Database, values = {}) {
   const [title] = await database
     .insert(titles)
-    .values({ slug: randomUUID(), type: 'film', status: 'published', ...values })
+    .values({ slug: randomUUID(), type: 'film', year: 1999, status: 'published', ...values })
     .returning();
   return title;
 }
@@ -89,21 +89,6 @@ export async function readTallies(database: Database, dilemma: TestDilemma) {
         row.count,
       ]),
   );
-}
-
-/** The tally rows that differ from a recount of all votes. */
-export async function findTallyMismatches(database: Database) {
-  const { rows } = await database.execute(sql`
-    with recount as (
-      select dilemma_id, option_id, coalesce(age_band::text, 'unknown') as age_band,
-        coalesce(country, 'unknown') as country, count(*) as expected_count
-      from votes join users on users.id = votes.user_id
-      where option_id is not null
-      group by 1, 2, 3, 4
-    )
-    select * from vote_tallies full join recount using (dilemma_id, option_id, age_band, country)
-    where coalesce(count, 0) <> coalesce(expected_count, 0)`);
-  return rows;
 }
 
 export async function waitForBlockedQueries(database: Database, expectedCount = 1) {

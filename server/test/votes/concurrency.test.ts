@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { dilemmas, options, voteTallies } from '../../src/database/schema/index.js';
 import { createEmailAddress, useSmtpInbox } from '../support/smtp-inbox.js';
+import { findTallyMismatches } from '../support/find-tally-mismatches.js';
 import { useSecondInstance, useTestServer } from '../support/test-server.js';
 import {
-  findTallyMismatches,
   insertDilemma,
   insertVoters,
   putVote,
