@@ -26,6 +26,12 @@ export function createImage(background = 'teal', width = 40, height = 60) {
   return sharp({ create: { width, height, channels: 3, background } });
 }
 
+export function createPosterForm(bytes: Buffer) {
+  const form = new FormData();
+  form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'poster.jpg');
+  return form;
+}
+
 /** Requests pages until `hasMore` is false, and concatenates their lists. */
 export async function syncCatalog(server: TestServer, since = '') {
   const pages = [];
@@ -84,8 +90,7 @@ export function useContentServer(getEnvironment?: () => Record<string, string>) 
       return player;
     },
     uploadPoster(titleId: string, bytes: Buffer) {
-      const payload = new FormData();
-      payload.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'poster.jpg');
+      const payload = createPosterForm(bytes);
       return curator.send({ method: 'PUT', url: `/curator/titles/${titleId}/poster`, payload });
     },
   };
