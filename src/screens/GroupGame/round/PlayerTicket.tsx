@@ -21,7 +21,7 @@ export function PlayerTicket({ playerIndex }: { playerIndex: number }) {
   const { height, fontScale } = useWindowDimensions();
   const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, height - RESERVED_HEIGHT * fontScale));
   const color = getPlayerColor(playerIndex);
-  const textProps = { x: 90, textAnchor: 'middle', fill: ON_PLAYER_COLOR } as const;
+  const textProps = { textAnchor: 'middle', fill: ON_PLAYER_COLOR } as const;
   const labelProps = {
     ...textProps,
     fontFamily: fonts.sansSemiBold,
@@ -36,16 +36,21 @@ export function PlayerTicket({ playerIndex }: { playerIndex: number }) {
         <G transform="rotate(-5 90 130)">
           <Path d={OUTLINE_PATH} fill={color} />
           <G fill="none" stroke={ON_PLAYER_COLOR} strokeOpacity={0.4} strokeWidth={1.5}>
-            <Rect x={14} y={14} width={152} height={172} rx={8} />
+            <Rect transform="translate(14 14)" width={152} height={172} rx={8} />
             <Path d="M20 204h140" strokeDasharray="5 5" />
           </G>
-          <SvgText {...labelProps} y={46}>
+          <SvgText {...labelProps} transform="translate(90 46)">
             {t('groupGame.handover.seat').toUpperCase()}
           </SvgText>
-          <SvgText {...textProps} y={156} fontFamily={fonts.serifSemiBold} fontSize={124}>
+          <SvgText
+            {...textProps}
+            transform="translate(90 156)"
+            fontFamily={fonts.serifSemiBold}
+            fontSize={124}
+          >
             {playerIndex + 1}
           </SvgText>
-          <SvgText {...labelProps} y={237}>
+          <SvgText {...labelProps} transform="translate(90 237)">
             {t('groupGame.title').toUpperCase()}
           </SvgText>
         </G>
