@@ -6,13 +6,13 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
+import { CONTENT_ENCODINGS } from './catalog/full-sync-cache.js';
 import { ApiError } from './errors/api-error.js';
 import { sendError } from './errors/api-exception.filter.js';
 import { logResponse, NestLogger } from './logging/logger.js';
 import type { Settings } from './settings/settings.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
 /** Keeps private data out of a phone's HTTP cache. A cacheable route overrides the header. */
@@ -69,7 +69,7 @@ export async function createApp(
   });
   // Clients on other origins display the posters.
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
+  await app.register(compress, { encodings: [...CONTENT_ENCODINGS], globalDecompression: false });
+  await app.register(multipart);
   return app;
 }

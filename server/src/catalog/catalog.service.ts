@@ -4,6 +4,7 @@ import { InjectDatabase } from '../database/database.module.js';
 import { formatCursor, parseCursor } from './catalog-cursor.js';
 import { toCatalogDilemma, toCatalogTitle } from './catalog-responses.js';
 import type { CatalogPage } from './catalog.schemas.js';
+import { type ContentEncoding, FullSyncCache } from './full-sync-cache.js';
 import { listConcepts } from './repositories/concepts.repository.js';
 import { listNonDraftDilemmas } from './repositories/dilemmas.repository.js';
 import { readSnapshot } from './repositories/read-snapshot.js';
@@ -19,19 +20,32 @@ const TITLES_PER_PAGE = 20;
 
 @Injectable()
 export class CatalogService {
+  private fullSyncCache?: FullSyncCache;
+
   constructor(@InjectDatabase() private readonly database: Database) {}
 
-  async getPage(since = ''): Promise<CatalogPage> {
+  /** A page of a full sync is returned as JSON that is already compressed with `encoding`. */
+  async getPage(since: string, encoding: ContentEncoding | null): Promise<CatalogPage | Buffer> {
     // Most requests come from a client that is up to date, and need only this query.
-    if (since === formatCursor({ token: await getLatestToken(this.database) })) {
+    const token = await getLatestToken(this.database);
+    if (since === formatCursor({ token })) {
       const content = { titles: [], dilemmas: [], concepts: [], deletedIds: [] };
       return { cursor: since, hasMore: false, isFullSync: false, ...content };
     }
-    return readSnapshot(this.database, (snapshot) => readPage(snapshot, since));
+
+    if (this.fullSyncCache?.revisionToken !== token) {
+      this.fullSyncCache = new FullSyncCache(token, (cursor) => this.readPage(cursor));
+    }
+    if (!encoding || !this.fullSyncCache.hasCursor(since)) return this.readPage(since);
+    return (await this.fullSyncCache.getPage(since))[encoding];
+  }
+
+  private readPage(since: string): Promise<CatalogPage> {
+    return readSnapshot(this.database, (snapshot) => queryPage(snapshot, since));
   }
 }
 
-async function readPage(snapshot: Database, since: string): Promise<CatalogPage> {
+async function queryPage(snapshot: Database, since: string): Promise<CatalogPage> {
   const synced = await findSyncedState(snapshot, since);
   const titlesWithNext = await listNonDraftTitles(snapshot, TITLES_PER_PAGE + 1, synced?.position);
   const titles = titlesWithNext.slice(0, TITLES_PER_PAGE);

@@ -4,6 +4,7 @@ import {
   Delete,
   Get,
   HttpCode,
+  HttpStatus,
   Post,
   Put,
   Query,
@@ -70,7 +71,7 @@ export class CuratorDilemmasController {
   }
 
   @Post(':id/publish')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Publish a draft or retired dilemma, and its title if that is a draft' })
   @ApiOkResponse({ standardSchema: curatorDilemmaSchema })
   publishDilemma(@IdParam() id: string): Promise<CuratorDilemma> {
@@ -78,7 +79,7 @@ export class CuratorDilemmasController {
   }
 
   @Post(':id/retire')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Retire a published dilemma; its votes still count in profiles' })
   @ApiOkResponse({ standardSchema: curatorDilemmaSchema })
   retireDilemma(@IdParam() id: string): Promise<CuratorDilemma> {
@@ -86,7 +87,7 @@ export class CuratorDilemmasController {
   }
 
   @Delete(':id')
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiOperation({ summary: 'Delete a dilemma, unless it has votes' })
   @ApiNoContentResponse()
   deleteDilemma(@IdParam() id: string): Promise<void> {

@@ -1,4 +1,15 @@
-import { Body, Controller, Delete, Get, HttpCode, Post, Put, Req, UseGuards } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  HttpStatus,
+  Post,
+  Put,
+  Req,
+  UseGuards,
+} from '@nestjs/common';
 import {
   ApiBody,
   ApiConsumes,
@@ -84,7 +95,7 @@ export class CuratorTitlesController {
   }
 
   @Post(':id/publish')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Publish a draft or retired title' })
   @ApiOkResponse({ standardSchema: curatorTitleSchema })
   publishTitle(@IdParam() id: string): Promise<CuratorTitle> {
@@ -92,7 +103,7 @@ export class CuratorTitlesController {
   }
 
   @Post(':id/retire')
-  @HttpCode(200)
+  @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Retire a published title, which hides its dilemmas' })
   @ApiOkResponse({ standardSchema: curatorTitleSchema })
   retireTitle(@IdParam() id: string): Promise<CuratorTitle> {
@@ -100,7 +111,7 @@ export class CuratorTitlesController {
   }
 
   @Delete(':id')
-  @HttpCode(204)
+  @HttpCode(HttpStatus.NO_CONTENT)
   @ApiOperation({ summary: 'Delete a title with its dilemmas, unless one of them has votes' })
   @ApiNoContentResponse()
   deleteTitle(@IdParam() id: string): Promise<void> {

@@ -5,7 +5,10 @@ import { MAX_POSTER_BYTES } from '../posters/render-poster.js';
 
 // The plugin's own size error is not thrown when a chunk ends exactly at the limit, so the
 // `truncated` flag is read instead.
-const UPLOAD_OPTIONS = { limits: { fileSize: MAX_POSTER_BYTES }, throwFileSizeLimit: false };
+const UPLOAD_OPTIONS = {
+  limits: { fileSize: MAX_POSTER_BYTES, files: 1, fields: 10 },
+  throwFileSizeLimit: false,
+};
 
 export async function readPosterUpload(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart()) {
