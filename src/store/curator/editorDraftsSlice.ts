@@ -44,9 +44,10 @@ export const editorDraftsSlice = createSlice({
     },
   },
   extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
+  selectors: { selectEditorDrafts: (state) => state },
 });
 
-export const selectEditorDrafts = editorDraftsSlice.selectSlice;
+export const { selectEditorDrafts } = editorDraftsSlice.selectors;
 
 export const {
   editorDraftsRestored,
