@@ -8,12 +8,11 @@ import { showSuccessToast } from '../../components/Toast';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { requestEmailCode, selectSessionPhase, useAppSelector, verifyEmailCode } from '../../store';
 import { fonts } from '../../theme';
-import { useCountdown } from '../shared/useCountdown';
 import { useThunk } from '../shared/useThunk';
+import { ResendButton } from './ResendButton';
 import { SignInLayout } from './SignInLayout';
 
 const CODE_LENGTH = 6;
-const RESEND_COOLDOWN_MS = 60_000;
 
 /** A complete code that is pasted or autofilled after `previousCode` replaces it. */
 function parseCode(text: string, previousCode: string): string {
@@ -28,8 +27,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const phase = useAppSelector(selectSessionPhase);
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const secondsUntilResend = useCountdown(sentAtMs + RESEND_COOLDOWN_MS);
+  const [resendCount, setResendCount] = useState(0);
 
   const [verifyCode, isVerifying] = useThunk(verifyEmailCode, {
     onSuccess() {
@@ -42,7 +40,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const [resendCode, isResending] = useThunk(requestEmailCode, {
     onSuccess() {
       showSuccessToast(t('signIn.resent'));
-      setSentAtMs(Date.now());
+      setResendCount(resendCount + 1);
       changeCode('');
     },
   });
@@ -78,17 +76,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         autoFocus
         style={styles.code}
       />
-      <Button
-        label={
-          secondsUntilResend > 0
-            ? t('signIn.resendIn', { seconds: secondsUntilResend })
-            : t('signIn.resend')
-        }
-        variant="secondary"
-        isDisabled={secondsUntilResend > 0}
-        isLoading={isResending}
-        onPress={() => resendCode(email)}
-      />
+      <ResendButton key={resendCount} isLoading={isResending} onPress={() => resendCode(email)} />
       <Button label={t('signIn.changeEmail')} variant="plain" onPress={onChangeEmail} />
     </SignInLayout>
   );
