@@ -6,7 +6,7 @@ import { castRemoteVotes, createTruthDilemmas } from './support/remoteVotes';
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
-/** A blank capture compresses to less than half of this. */
+/** Excludes a blank capture, which compresses far better than the text and the gradients. */
 const MIN_IMAGE_BYTE_COUNT = 100_000;
 
 async function createTaggedTitle(

@@ -22,7 +22,8 @@ function dispatchBackEvent(): boolean {
     fireEvent(modal, 'requestClose');
     return true;
   }
-  return [...listeners].reverse().some((listener) => listener());
+  const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+  return [...listeners].reverse().some((listener) => listener(event));
 }
 
 /** Presses the system back button. Resolves with false when Android would leave the app. */

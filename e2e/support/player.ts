@@ -1,4 +1,4 @@
-import type { Download, Locator, Page } from '@playwright/test';
+import type { Download, Locator } from '@playwright/test';
 import type { Vote } from '../../src/domain/votes';
 import type { Phone } from './phone';
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { pressAndroidBack } from '../../../dev/testing/androidBack';
 import {
   createCatalogServer,
   getHeading,
