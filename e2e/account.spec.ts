@@ -15,27 +15,14 @@ import {
   openTab,
   selectRadio,
 } from './support/player';
+import { submitEmailAndCode } from './support/signIn';
 
 const EMAIL = 'player@understudy.test';
-
-async function submitEmailAndCode(backend: Backend, phone: Phone) {
-  // Ends the 60 s cooldown of a code that was sent to the other phone.
-  await runQuery(
-    backend.databaseUrl,
-    "update email_codes set created_at = now() - interval '2 minutes'",
-  );
-  await phone.page.getByRole('textbox', { name: 'E-mail' }).fill(EMAIL);
-  await getButton(phone, 'Send code').click();
-  const codeField = phone.page.getByRole('textbox', { name: 'Six-digit code' });
-  await codeField.waitFor();
-  await codeField.fill(backend.getEmailCode(EMAIL));
-  await phone.page.getByRole('tablist').waitFor();
-}
 
 async function linkEmail(backend: Backend, phone: Phone) {
   await openTab(phone, 'Settings');
   await getButton(phone, /^Link an e-mail/).click();
-  await submitEmailAndCode(backend, phone);
+  await submitEmailAndCode(phone, backend, EMAIL);
 }
 
 test('acceptance 12: Delete my data clears the phone and reduces the tallies', async ({
@@ -113,7 +100,7 @@ test.describe('a second phone', () => {
 
     await secondPhone.launch();
     await getButton(secondPhone, 'Sign in with e-mail').click();
-    await submitEmailAndCode(backend, secondPhone);
+    await submitEmailAndCode(secondPhone, backend, EMAIL);
 
     await openTab(secondPhone, 'Settings');
     await expect(getText(secondPhone, '25–34 · Germany')).toBeVisible();

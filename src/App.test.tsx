@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import { createFakeServer } from '../dev/fake-server/createFakeServer';
 import { pressAndroidBack } from '../dev/testing/androidBack';
@@ -182,6 +182,14 @@ describe('Home', () => {
     await renderOnboardedApp();
     await fillField(SEARCH_LABEL, 'НАЗВАНИЕ title-2 ');
     expect(listTitleNames()).toEqual(['Name of title-2']);
+  });
+
+  it('ignores a layout event for a cell that the search has removed', async () => {
+    await renderOnboardedApp();
+    const { onLayout } = screen.UNSAFE_getByProps({ index: 2 }).findByType(View).props;
+    await fillField(SEARCH_LABEL, 'title-1');
+    const layout = { x: 0, y: 0, width: 100, height: 60 };
+    expect(() => onLayout({ nativeEvent: { layout } })).not.toThrow();
   });
 
   it('resets the query and the filter when nothing matches', async () => {

@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectCountedAnswers, selectProfile, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { DilemmaCard } from '../shared/DilemmaCard';
+import { ListCell } from '../shared/ListCell';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { AxisExplanation } from './AxisExplanation';
 
@@ -39,6 +40,7 @@ export function AxisScreen({ route }: ScreenProps<'Axis'>) {
     >
       <List
         data={contributions}
+        CellRendererComponent={ListCell}
         keyExtractor={({ dilemma }) => dilemma.id}
         ListHeaderComponent={
           <View style={styles.header}>

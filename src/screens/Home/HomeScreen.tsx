@@ -9,6 +9,7 @@ import type { TitleFilter } from '../../domain/titleFilters';
 import { selectPublishedTitles, syncCatalog, useAppSelector } from '../../store';
 import { sizes, useTheme } from '../../theme';
 import { Screen } from '../../components/Screen';
+import { ListCell } from '../shared/ListCell';
 import { useThunk } from '../shared/useThunk';
 import { EmptyCatalog } from './EmptyCatalog';
 import { HomeHeader } from './HomeHeader';
@@ -44,6 +45,7 @@ export function HomeScreen() {
         ref={listRef}
         data={titles}
         numColumns={columnCount}
+        CellRendererComponent={ListCell}
         keyExtractor={(title) => title.id}
         renderItem={renderTitle}
         contentContainerStyle={styles.grid}
