@@ -5,6 +5,7 @@ import { createFakeServer } from '../dev/fake-server/createFakeServer';
 import { pressAndroidBack } from '../dev/testing/androidBack';
 import { buildCatalog, buildTitle } from '../dev/testing/builders';
 import {
+  confirmOption,
   createCatalogServer,
   getHeading,
   launchAnsweredApp,
@@ -280,4 +281,20 @@ describe('AccountRecovery', () => {
     expect(device.storedItems.has('account/votes/0')).toBe(false);
     expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   });
+});
+
+it('keeps an unsent vote that was confirmed after a remount in the same process', async () => {
+  const app = await renderOnboardedApp();
+  await app.setOnline(false);
+  await app.openUrl('understudy://dilemma/dilemma-1');
+  await confirmOption('dilemma-1-a');
+  await app.remountApp();
+  await app.openUrl('understudy://dilemma/dilemma-2');
+  await confirmOption('dilemma-2-a');
+
+  const fault = { type: 'error', code: 'internalError' };
+  app.server.injectFault(fault, { route: 'PUT /votes/dilemma-2' });
+  await app.setOnline(true);
+
+  expect([...app.device.storedItems.values()].join()).toContain('"optionId":"dilemma-2-a"');
 });

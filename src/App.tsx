@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -9,26 +9,34 @@ import { PlatformContext } from './services/PlatformContext';
 import { createServices } from './services/createServices';
 import { createStore, startApp } from './store';
 
-type AppProps = Parameters<typeof createServices>[0] & { Gradient: GradientComponent };
+type AppOptions = Parameters<typeof createServices>[0] & { Gradient: GradientComponent };
 
-/** The composition root. The entry point supplies everything that depends on the platform. */
-export function App({ Gradient, ...servicesOptions }: AppProps) {
-  const [services] = useState(() => createServices(servicesOptions));
-  const [store] = useState(() => createStore(services));
-  useEffect(() => {
-    void store.dispatch(startApp());
-  }, [store]);
-  return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PlatformContext value={services}>
-          <GradientContext value={Gradient}>
-            <Provider store={store}>
-              <AppShell />
-            </Provider>
-          </GradientContext>
-        </PlatformContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
-  );
+/**
+ * The composition root. The entry point supplies everything that depends on the platform.
+ *
+ * The services are created outside the component, because Android remounts it in the same process
+ * after a change of text size or language. A second set would overwrite the first one's votes.
+ */
+export function createApp({ Gradient, ...servicesOptions }: AppOptions) {
+  const services = createServices(servicesOptions);
+  const store = createStore(services);
+
+  return function App() {
+    useEffect(() => {
+      void store.dispatch(startApp());
+    }, [store]);
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <PlatformContext value={services}>
+            <GradientContext value={Gradient}>
+              <Provider store={store}>
+                <AppShell />
+              </Provider>
+            </GradientContext>
+          </PlatformContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
 }

@@ -9,6 +9,7 @@ import { createI18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageFailureToast } from './screens/shared/StorageFailureToast';
 import { StartupFailureScreen } from './screens/StartupFailure/StartupFailureScreen';
+import { useAdapters } from './services/PlatformContext';
 import {
   selectApiBaseUrl,
   selectBootStatus,
@@ -39,6 +40,10 @@ export function AppShell() {
   const themePreference = useAppSelector(selectThemePreference);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const { appearance } = useAdapters();
+  useLayoutEffect(() => {
+    appearance.setColorScheme(themePreference);
+  }, [appearance, themePreference]);
 
   return (
     <I18nextProvider i18n={i18n}>

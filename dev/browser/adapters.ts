@@ -40,6 +40,11 @@ export const browserAdapters: Adapters = {
   deviceLocale: {
     getLanguageCodes: () => navigator.languages.map((tag) => tag.replace(/-.*/, '').toLowerCase()),
   },
+  appearance: {
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'system' ? 'light dark' : scheme;
+    },
+  },
   haptics: { playSelection: () => undefined, playConfirmation: () => undefined },
   uuid: { createUuid: () => crypto.randomUUID() },
 };

@@ -31,6 +31,8 @@ export const shareSheet: ShareSheet = {
   shareImage: (uri) => downloadFile(uri, IMAGE_FILE_NAME),
   shareFile: ({ fileName, mimeType, content }) =>
     downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), fileName),
+  // A download leaves no copy in the app.
+  removeSharedFiles: () => undefined,
 };
 
 export const photoLibrary: PhotoLibrary = {

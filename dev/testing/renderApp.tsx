@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import type { AxiosAdapter } from 'axios';
 import { View, type Role } from 'react-native';
-import { App } from '../../src/App';
+import { createApp } from '../../src/App';
 import { advanceTime, createTestApp, launchOnboardedApp } from './testApp';
 
 type TestAppOptions = Parameters<typeof createTestApp>[0];
@@ -54,14 +54,9 @@ export async function renderApp(options?: TestAppOptions) {
   const httpAdapter: AxiosAdapter = (request) =>
     isRunning ? server.httpAdapter(request) : new Promise(() => undefined);
 
-  const { unmount } = render(
-    <App
-      adapters={services.adapters}
-      config={services.config}
-      httpAdapter={httpAdapter}
-      Gradient={View}
-    />,
-  );
+  const { adapters, config } = services;
+  const App = createApp({ adapters, config, httpAdapter, Gradient: View });
+  const { rerender, unmount } = render(<App />);
   unmountRenderedApp = () => {
     isRunning = false;
     unmount();
@@ -80,7 +75,13 @@ export async function renderApp(options?: TestAppOptions) {
     await advanceUi();
   }
 
-  return { server, device, getServerUser, listServerVotes, setOnline, openUrl };
+  /** Mounts the app again in the same process, as Android does when it recreates the activity. */
+  async function remountApp() {
+    rerender(<App key="remounted" />);
+    await advanceUi();
+  }
+
+  return { server, device, getServerUser, listServerVotes, setOnline, openUrl, remountApp };
 }
 
 /** Renders Home for a new anonymous account. */

@@ -25,6 +25,7 @@ function createListenerSet<Value>() {
 function createAdapterMocks() {
   let uuidCount = 0;
   return {
+    appearance: { setColorScheme: jest.fn() },
     haptics: { playSelection: jest.fn(), playConfirmation: jest.fn() },
     uuid: {
       createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`,
@@ -38,6 +39,7 @@ function createAdapterMocks() {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareImage: jest.fn().mockResolvedValue(undefined),
       shareFile: jest.fn().mockResolvedValue(undefined),
+      removeSharedFiles: jest.fn(),
     },
     photoLibrary: { saveImage: jest.fn().mockResolvedValue('saved') },
   } satisfies Partial<Adapters>;

@@ -67,5 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
   fade: { ...StyleSheet.absoluteFill, bottom: -1 },
   content: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
   description: { marginBottom: spacing.md },
-  statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
+  statusBarScrim: { position: 'absolute', top: 0, right: 0, left: 0 },
 }));

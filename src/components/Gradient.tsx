@@ -1,5 +1,5 @@
 import { createContext, createElement, useContext, type JSXElementConstructor } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 interface Point {
   x: number;
@@ -22,10 +22,17 @@ export const GradientContext = createContext<GradientComponent | null>(null);
 export const LEFT_TO_RIGHT = { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 } };
 export const TOP_TO_BOTTOM = { start: { x: 0.5, y: 0 }, end: { x: 0.5, y: 1 } };
 
-export function Gradient(props: GradientProps) {
+export function Gradient({ style, ...props }: GradientProps) {
   const component = useContext(GradientContext);
   if (!component) {
     throw new Error('Gradient was rendered outside GradientContext');
   }
-  return createElement(component, props);
+  return (
+    // On Android, the native gradient view ignores pointerEvents and would intercept touches.
+    <View style={[styles.container, style]}>
+      {createElement(component, { ...props, style: StyleSheet.absoluteFill })}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ container: { pointerEvents: 'none' } });

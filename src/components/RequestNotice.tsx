@@ -11,7 +11,7 @@ interface RequestNoticeProps {
   onRetry: () => void;
 }
 
-/** Stands in for server data that could not be loaded. */
+/** The placeholder for server data that could not be loaded. */
 export function RequestNotice({ failure, errorMessage, onRetry }: RequestNoticeProps) {
   const { t } = useTranslation();
   const isUnreachable = ['offline', 'timeout', 'network'].includes(failure.kind);

@@ -63,6 +63,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // A hardware keyboard can scroll content that has no control of its own.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             onScroll={collapsedTitle === undefined ? undefined : updateTitle}
             scrollEventThrottle={16}
@@ -114,6 +116,5 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     left: 0,
     height: spacing.xl + 1,
-    pointerEvents: 'none',
   },
 }));

@@ -1,4 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +32,11 @@ export function Sheet({ title, onClose, isScrollable = true, isFullHeight, child
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
+
+  // The modal would otherwise cover the screen that a link opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
   return (
     <Modal
       transparent

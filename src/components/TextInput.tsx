@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -20,6 +21,8 @@ export function TextInput({ style, ...props }: TextInputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS draws the caret in this color; Android would draw an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent })}
       keyboardAppearance={scheme}
       style={[styles.input, style]}
       {...props}

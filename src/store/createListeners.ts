@@ -39,6 +39,11 @@ export function createListeners(services: Services) {
   }
 
   startListening({
+    actionCreator: accountCleared,
+    effect: () => services.adapters.shareSheet.removeSharedFiles(),
+  });
+
+  startListening({
     actionCreator: flushStateChanged,
     effect: ({ payload: { isSyncing, lastFailure } }, { dispatch }) => {
       if (!isSyncing && lastFailure?.kind === 'storage') dispatch(storageWriteFailed());

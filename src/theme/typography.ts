@@ -11,7 +11,14 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontFamily: fonts.serifSemiBold, fontSize: 32, lineHeight: 38, letterSpacing: -0.4 },
+  // Without the padding, iOS clips the marks of Й and Ё on the first line.
+  display: {
+    fontFamily: fonts.serifSemiBold,
+    fontSize: 32,
+    lineHeight: 38,
+    letterSpacing: -0.4,
+    paddingTop: 3,
+  },
   displayItalic: { fontFamily: fonts.serifItalic, fontSize: 28, lineHeight: 36 },
   headline: { fontFamily: fonts.serifSemiBold, fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: fonts.serifSemiBold, fontSize: 20, lineHeight: 26 },

@@ -8,7 +8,7 @@ import { applyOpacity, createThemedStyles, durationsMs, radii } from '../../them
 import { PosterPattern } from './PosterPattern';
 
 export const POSTER_HEIGHT_RATIO = 1.5;
-/** A wider poster loads the large image, because the grid image would look soft. */
+/** A wider poster loads the large image, because the grid image would be upscaled. */
 const MAX_GRID_IMAGE_WIDTH = 130;
 
 /** The active API endpoint, to which poster URLs are relative. */

@@ -64,7 +64,8 @@ export function HistoryChart(props: HistoryChartProps) {
         <GestureDetector gesture={gesture}>
           <View
             accessible
-            role="slider"
+            // VoiceOver has no trait for role="slider".
+            accessibilityRole="adjustable"
             aria-label={props.summary}
             aria-valuemin={1}
             aria-valuemax={scores.length}

@@ -8,7 +8,7 @@ export const about = {
     },
     stored: {
       title: 'What is stored',
-      text: 'Your answers and when you gave them, your language and, if you add them, your age band, country and e-mail address. They are kept on this phone and on our server. There are no ads and no trackers.',
+      text: 'Your answers and when you gave them, your language and, if you add them, your age band, country and e-mail address. They are kept on our server, on this phone and in its backups. There are no ads and no trackers.',
     },
     published: {
       title: 'What is public',

@@ -16,7 +16,6 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectCountedAnswers, selectProfile, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { DilemmaCard } from '../shared/DilemmaCard';
-import { ListCell } from '../shared/ListCell';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { AxisExplanation } from './AxisExplanation';
 
@@ -40,7 +39,6 @@ export function AxisScreen({ route }: ScreenProps<'Axis'>) {
     >
       <List
         data={contributions}
-        CellRendererComponent={ListCell}
         keyExtractor={({ dilemma }) => dilemma.id}
         ListHeaderComponent={
           <View style={styles.header}>

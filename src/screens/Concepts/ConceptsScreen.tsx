@@ -12,7 +12,6 @@ import { createSearchIndex, searchItems, sortByName } from '../../domain/search'
 import { useLocale } from '../../i18n';
 import { selectConcepts, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
-import { ListCell } from '../shared/ListCell';
 import { ScreenHeader } from '../shared/ScreenHeader';
 import { useBrowseAction } from '../shared/useBrowseAction';
 import { ConceptRow } from './ConceptRow';
@@ -53,7 +52,6 @@ export function ConceptsScreen() {
     <Screen header={<ScreenHeader title={t('concepts.title')} />} isScrollable={false}>
       <List
         data={searchItems(index, query)}
-        CellRendererComponent={ListCell}
         keyExtractor={(concept) => concept.id}
         ListHeaderComponent={
           <View style={styles.header}>

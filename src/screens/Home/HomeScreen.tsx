@@ -1,15 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { List } from '../../components/List';
 import type { Title } from '../../domain/catalog';
 import type { TitleFilter } from '../../domain/titleFilters';
 import { selectPublishedTitles, syncCatalog, useAppSelector } from '../../store';
-import { sizes, useTheme } from '../../theme';
+import { sizes } from '../../theme';
 import { Screen } from '../../components/Screen';
-import { ListCell } from '../shared/ListCell';
 import { useThunk } from '../shared/useThunk';
 import { EmptyCatalog } from './EmptyCatalog';
 import { HomeHeader } from './HomeHeader';
@@ -19,7 +18,6 @@ import { COLUMN_GAP, useGridLayout } from './useGridLayout';
 import { useVisibleTitles } from './useVisibleTitles';
 
 export function HomeScreen() {
-  const { colors } = useTheme();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TitleFilter>('all');
   const titles = useVisibleTitles(useDeferredValue(query), filter);
@@ -45,7 +43,6 @@ export function HomeScreen() {
         ref={listRef}
         data={titles}
         numColumns={columnCount}
-        CellRendererComponent={ListCell}
         keyExtractor={(title) => title.id}
         renderItem={renderTitle}
         contentContainerStyle={styles.grid}
@@ -65,15 +62,7 @@ export function HomeScreen() {
             <EmptyCatalog />
           )
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={() => refreshCatalog()}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
+        refreshing={isRefreshing} onRefresh={() => refreshCatalog()}
       />
     </Screen>
   );

@@ -23,7 +23,7 @@ async function renderProfile(optionIds: string[], server = createCatalogServer()
 }
 
 function getChart() {
-  return screen.getByRole('slider');
+  return screen.getByRole('adjustable');
 }
 
 describe('the summary', () => {

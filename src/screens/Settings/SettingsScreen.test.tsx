@@ -31,6 +31,12 @@ function expectWelcome() {
 }
 
 describe('preferences', () => {
+  it('pass a theme override to the system views', async () => {
+    const { device } = await renderSettings();
+    await pressElement('radio', 'Dark');
+    expect(device.mocks.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('apply the language to a tab that is already mounted', async () => {
     await renderSettings();
     await pressElement('radio', 'Русский');
@@ -144,6 +150,13 @@ describe('the queue status', () => {
 });
 
 describe('the export', () => {
+  it('is deleted with the account', async () => {
+    const { device } = await renderSettings();
+    await pressButton(/Delete my data/);
+    await pressButton('Delete everything');
+    expect(device.mocks.shareSheet.removeSharedFiles).toHaveBeenCalled();
+  });
+
   it('passes a CSV file with translated headers to the share sheet', async () => {
     const { device } = await renderSettings();
     await pressButton('Export my answers');

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { useBlurListener } from '../../navigation/useBlurListener';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { CountedAnswer } from '../../store';
 import { StatsPanel } from '../shared/StatsPanel';
@@ -17,7 +16,6 @@ export function BreakdownSheet({ answer: { dilemma, option }, onClose }: Breakdo
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const heading = useDilemmaHeading(dilemma);
-  useBlurListener(onClose);
 
   function openDilemma() {
     navigation.navigate('Dilemma', { dilemmaId: dilemma.id });

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { showSuccessToast } from '../../components/Toast';
-import { useBlurListener } from '../../navigation/useBlurListener';
 import { useThunk, type AsyncAction } from './useThunk';
 
 interface ThunkConfirmSheetProps {
@@ -35,7 +34,6 @@ export function ThunkConfirmSheet({
   function cancelAction() {
     if (!isPending) onClose();
   }
-  useBlurListener(cancelAction);
 
   return (
     <ConfirmSheet

@@ -38,6 +38,11 @@ export interface DeviceLocale {
   getLanguageCodes(): string[];
 }
 
+interface SystemAppearance {
+  /** Sets the scheme of system views, such as the share sheet. `system` removes the override. */
+  setColorScheme(scheme: 'system' | 'dark' | 'light'): void;
+}
+
 export interface Haptics {
   playSelection(): void;
   playConfirmation(): void;
@@ -84,6 +89,8 @@ export interface ShareSheet {
   shareText(message: string): Promise<void>;
   shareImage(uri: string): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that were kept for receiving apps. */
+  removeSharedFiles(): void;
 }
 
 export interface PhotoLibrary {
@@ -99,6 +106,7 @@ export interface Adapters {
   lifecycle: AppLifecycle;
   deepLinks: DeepLinks;
   deviceLocale: DeviceLocale;
+  appearance: SystemAppearance;
   haptics: Haptics;
   uuid: UuidGenerator;
   imagePicker: ImagePicker;

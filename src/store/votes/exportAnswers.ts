@@ -1,6 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { AXES, getWeight, mapAxes } from '../../domain/axes';
 import type { Locale } from '../../domain/locale';
+import { localizeField } from '../../domain/localizedText';
 import { createCsvFile } from '../../services/export/createCsvFile';
 import { createAppThunk } from '../createAppThunk';
 import { selectLocale } from '../preferences/preferencesSlice';
@@ -12,14 +13,13 @@ type Column = (typeof COLUMNS)[number];
 export type ExportHeaders = Record<Column, string>;
 
 function createRow({ vote, option, dilemma, title }: CountedAnswer, locale: Locale) {
-  const suffix = locale === 'ru' ? 'Ru' : 'En';
   const cells: Record<Column, string | number> = {
     // Local time, in a format that spreadsheets parse as a date.
     answeredAt: lightFormat(vote.answeredAt, 'yyyy-MM-dd HH:mm:ss'),
-    title: title[`name${suffix}`],
+    title: localizeField(title, 'name', locale).text,
     year: title.year,
-    dilemma: dilemma[`setup${suffix}`],
-    answer: option[`text${suffix}`],
+    dilemma: localizeField(dilemma, 'setup', locale).text,
+    answer: localizeField(option, 'text', locale).text,
     ...mapAxes((axis) => getWeight(option, axis)),
   };
   return COLUMNS.map((column) => cells[column]);

@@ -17,7 +17,7 @@ export function QuitGuard() {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  // A screen that a link opened above the game may pop it unasked, because the game stays stored.
+  // An unfocused game is removed without a confirmation, because it stays stored.
   usePreventRemove(useIsFocused(), ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) {

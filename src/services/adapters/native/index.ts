@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import type { Adapters } from '../types';
 import { deepLinks } from './deepLinks';
@@ -21,6 +22,10 @@ export const nativeAdapters: Adapters = {
   lifecycle,
   deepLinks,
   deviceLocale: { getLanguageCodes: () => getLocales().map((locale) => locale.languageCode) },
+  appearance: {
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+  },
   haptics,
   uuid: { createUuid: randomUUID },
   imagePicker,

@@ -6,9 +6,19 @@ const mockFileContents = new Map();
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, fileName) => {
-    const uri = `${directory}/${fileName}`;
-    return { uri, write: (content) => mockFileContents.set(uri, content) };
+  Directory: jest.fn((parentUri, name) => ({
+    uri: `${parentUri}/${name}`,
+    exists: true,
+    create: jest.fn(),
+    delete: () => mockFileContents.clear(),
+  })),
+  File: jest.fn((location, fileName) => {
+    const uri = fileName ? `${location.uri}/${fileName}` : location;
+    return {
+      uri,
+      write: (content) => mockFileContents.set(uri, content),
+      copy: async (destination) => mockFileContents.set(destination.uri, mockFileContents.get(uri)),
+    };
   }),
 }));
 
@@ -33,6 +43,23 @@ it('shares text content as a named file in the cache directory', async () => {
   await shareSheet.shareFile({ fileName: 'answers.csv', mimeType: 'text/csv', content });
 
   const [options] = Share.open.mock.lastCall;
-  expect(options).toMatchObject({ url: 'file:///cache/answers.csv', type: 'text/csv' });
+  expect(options).toMatchObject({ url: 'file:///cache/shared/answers.csv', type: 'text/csv' });
   expect(mockFileContents.get(options.url)).toBe(content);
+});
+
+it('copies an image from the external cache before sharing it', async () => {
+  mockFileContents.set('file:///external/capture.png', 'PNG');
+
+  await shareSheet.shareImage('file:///external/capture.png');
+
+  const [{ url }] = Share.open.mock.lastCall;
+  expect([url, mockFileContents.get(url)]).toEqual(['file:///cache/shared/understudy.png', 'PNG']);
+});
+
+it('deletes the files that it has shared', async () => {
+  await shareSheet.shareFile({ fileName: 'answers.csv', mimeType: 'text/csv', content: 'a,b' });
+
+  shareSheet.removeSharedFiles();
+
+  expect(mockFileContents.size).toBe(0);
 });

@@ -2,8 +2,8 @@ import { useFlashListContext } from '@shopify/flash-list';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
 /**
- * The cell of a list whose data can shrink. FlashList throws when a layout event arrives for an
- * index that it no longer has (https://github.com/Shopify/flash-list/issues/2291).
+ * Drops late layout events. FlashList throws when one arrives for an index that it no longer
+ * has (https://github.com/Shopify/flash-list/issues/2291).
  */
 export function ListCell({ index, onLayout, ...props }: ViewProps & { index: number }) {
   const list = useFlashListContext();
