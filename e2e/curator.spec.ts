@@ -1,12 +1,10 @@
-import type { Page } from '@playwright/test';
 import appManifest from '../app.json';
-import { runQuery } from '../dev/backend/database';
-import type { Backend } from '../dev/backend/startBackend';
+import { choosePoster, launchAsCurator, openCatalogEditor } from './support/editorActions';
 import { expect, test } from './support/fixtures';
 import { Phone } from './support/phone';
 import { confirmOption, getButton, getText, launchAndOnboard, openTab } from './support/player';
+import { launchSignedIn } from './support/signIn';
 
-const CURATOR_EMAIL = 'editor@understudy.test';
 const PLAYER_EMAIL = 'player@understudy.test';
 
 const OPTIONS = [
@@ -21,31 +19,7 @@ async function fillFields(phone: Phone, textsByLabel: Record<string, string>) {
   }
 }
 
-async function launchSignedIn(phone: Phone, backend: Backend, email: string) {
-  await phone.launch();
-  await getButton(phone, 'Sign in with e-mail').click();
-  await fillFields(phone, { 'E-mail': email });
-  await getButton(phone, 'Send code').click();
-  await expect(phone.page.getByText('Check your inbox')).toBeVisible();
-  await fillFields(phone, { 'Six-digit code': backend.getEmailCode(email) });
-  await expect(phone.page.getByRole('tab', { name: 'Titles' })).toBeVisible();
-}
-
-async function openCatalogEditor(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await getButton(phone, 'Catalog editor').click();
-}
-
-async function choosePoster(phone: Phone, file: Parameters<Page['setInputFiles']>[1]) {
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await getButton(phone, 'Choose image').click();
-  await (await fileChooser).setFiles(file);
-}
-
-test.beforeEach(async ({ backend, phone }) => {
-  await backend.grantCurator(CURATOR_EMAIL);
-  await launchSignedIn(phone, backend, CURATOR_EMAIL);
-});
+test.beforeEach(({ backend, phone }) => launchAsCurator(phone, backend));
 
 test('acceptance 2: a published title appears on a player’s Home after a refresh', async ({
   phone,
@@ -179,8 +153,6 @@ test('a retired dilemma leaves the lists and counts in the profile on two phones
 
   await playerPhone.launch();
   const newPhone = new Phone(await browser.newPage(), previewUrl, backend.url);
-  // Ends the 60 s cooldown of the code that was sent to the first phone.
-  await runQuery(backend.databaseUrl, 'delete from email_codes');
   await launchSignedIn(newPhone, backend, PLAYER_EMAIL);
   for (const device of [playerPhone, newPhone]) {
     await expect(getText(device, 'No dilemmas yet')).toBeVisible();

@@ -6,6 +6,7 @@ import { migrateDatabase } from '../../dev/backend/serverCommands';
 import { startBackend, type Backend } from '../../dev/backend/startBackend';
 import { startHttpServer } from '../../dev/ports';
 import { servePreview } from '../../dev/preview/servePreview';
+import { resolveLocale } from '../../src/domain/locale';
 import { createAnonymousClient } from './apiClient';
 import { createCurator, type Curator } from './curator';
 import { PREVIEW_DIRECTORY } from './outputDirectories';
@@ -90,8 +91,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   curator: async ({ backend }, provide) => provide(await createCurator(backend)),
 
-  phone: ({ backend, previewUrl, page }, provide) =>
-    providePhone(new Phone(page, previewUrl, backend.url), provide),
+  phone: ({ backend, previewUrl, page, locale = '' }, provide) =>
+    providePhone(new Phone(page, previewUrl, backend.url, resolveLocale([locale])), provide),
 
   secondPhone: async ({ backend, previewUrl, browser }, provide) => {
     const page = await browser.newPage();

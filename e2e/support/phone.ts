@@ -1,5 +1,8 @@
 import type { Page, Route } from '@playwright/test';
+import type { TFunction } from 'i18next';
 import type { PreviewOptions } from '../../dev/browser/previewOptions';
+import { DEFAULT_LOCALE, type Locale } from '../../src/domain/locale';
+import { createI18n } from '../../src/i18n/createI18n';
 
 /** The IndexedDB databases of dev/browser/storage.ts. */
 type StorageName = 'storage' | 'secureStorage';
@@ -28,12 +31,16 @@ async function fetchOutsideBrowser(route: Route): Promise<void> {
 /** One installation of the app. Its browser context holds its storage and its network state. */
 export class Phone {
   readonly uncaughtErrors: Error[] = [];
+  /** The app's translations in the language of the device. */
+  readonly t: TFunction;
 
   constructor(
     readonly page: Page,
     private readonly previewUrl: string,
     private readonly apiUrl: string,
+    readonly locale: Locale = DEFAULT_LOCALE,
   ) {
+    this.t = createI18n(locale).t;
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
   }
 

@@ -25,9 +25,10 @@ export async function launchAndOnboard(
   options?: Parameters<Phone['launch']>[0],
 ): Promise<void> {
   await phone.launch(options);
-  await getButton(phone, 'Continue').click();
-  await getButton(phone, 'Skip').click();
-  await getButton(phone, 'Skip').waitFor({ state: 'hidden' });
+  await getButton(phone, phone.t('welcome.continue')).click();
+  const skipButton = getButton(phone, phone.t('demographics.skip'));
+  await skipButton.click();
+  await skipButton.waitFor({ state: 'hidden' });
 }
 
 export function openDilemma(phone: Phone, dilemmaId: string): Promise<void> {
