@@ -61,7 +61,7 @@ export function DemographicsForm({ value, onChange }: DemographicsFormProps) {
       </Card>
       {isCountrySheetOpen && (
         <CountrySheet
-          selectedCode={value.country}
+          selectedValue={value.country}
           onSelect={(country) => {
             onChange({ ...value, country });
             setIsCountrySheetOpen(false);

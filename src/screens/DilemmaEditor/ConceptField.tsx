@@ -37,7 +37,7 @@ export function ConceptField() {
       </ListGroup>
       {isOpen && (
         <ConceptSheet
-          selectedId={field.value}
+          selectedValue={field.value}
           onSelect={selectConceptId}
           onClose={() => setIsOpen(false)}
         />
