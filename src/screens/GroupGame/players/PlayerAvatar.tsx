@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
-import { radii } from '../../../theme';
-import { getPlayerColor, ON_PLAYER_COLOR } from './playerColors';
+import { getPlayerColor, ON_PLAYER_COLOR, radii } from '../../../theme';
 
 const TEXT_VARIANTS = { small: 'captionStrong', regular: 'bodyStrong' } as const;
 

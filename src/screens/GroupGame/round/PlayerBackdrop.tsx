@@ -1,8 +1,7 @@
 import { StyleSheet, type DimensionValue } from 'react-native';
 
 import { Gradient, TOP_TO_BOTTOM } from '../../../components/Gradient';
-import { applyOpacity, useTheme } from '../../../theme';
-import { getPlayerColor } from '../players/playerColors';
+import { applyOpacity, getPlayerColor, useTheme } from '../../../theme';
 
 const TOP_OPACITIES = { dark: 0.32, light: 0.45 };
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
-import { fonts } from '../../../theme';
+import { fonts, getPlayerColor, ON_PLAYER_COLOR } from '../../../theme';
 import { FadeInView } from '../FadeInView';
-import { getPlayerColor, ON_PLAYER_COLOR } from '../players/playerColors';
 
 /** A 180 × 260 cinema ticket with a notch on each side of its perforation. */
 const OUTLINE_PATH =

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { createThemedStyles, radii, ThemeProvider } from '../../../theme';
+import { createThemedStyles, getPlayerColor, radii, ThemeProvider } from '../../../theme';
 import { PlayerAvatar } from '../players/PlayerAvatar';
-import { getPlayerColor } from '../players/playerColors';
 import type { RoundProps } from './types';
 
 function TurnMarker({ playerIndex, turnIndex }: { playerIndex: number; turnIndex: number }) {

@@ -1,4 +1,4 @@
-import { darkColors } from '../../../theme';
+import { darkColors } from './colors';
 
 /** Fills, which both themes share. A player's number always accompanies the color. */
 const PLAYER_COLORS = [
