@@ -1,9 +1,10 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
+import { constants } from 'node:zlib';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
 import { CONTENT_ENCODINGS } from './catalog/full-sync-cache.js';
@@ -13,7 +14,19 @@ import { logResponse, NestLogger } from './logging/logger.js';
 import type { Settings } from './settings/settings.js';
 
 const MAX_JSON_BYTES = 100 * 1024;
+/** Below this size, a compression stream costs more time and memory than the compression. */
+const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
+
+// Built once: the Fastify plugin for helmet builds the middleware again for every request.
+const helmetMiddleware = helmet({
+  // Clients on other origins display the posters.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
+function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  helmetMiddleware(request.raw, reply.raw, done);
+}
 
 /** Keeps private data out of a phone's HTTP cache. A cacheable route overrides the header. */
 function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: () => void): void {
@@ -50,6 +63,7 @@ export async function createApp(
     },
   });
   const fastify = adapter.getInstance();
+  fastify.addHook('onRequest', setSecurityHeaders);
   fastify.addHook('onRequest', disableCaching);
   fastify.addHook('onRequest', ignoreContentTypeWithoutBody);
   fastify.addHook('onResponse', logResponse);
@@ -67,9 +81,13 @@ export async function createApp(
     exposedHeaders: ['retry-after'],
     maxAge: 7200,
   });
-  // Clients on other origins display the posters.
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  await app.register(compress, { encodings: [...CONTENT_ENCODINGS], globalDecompression: false });
+  await app.register(compress, {
+    encodings: [...CONTENT_ENCODINGS],
+    globalDecompression: false,
+    // Twice as fast as the default quality, and as small for statistics.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
+  });
   await app.register(multipart);
   return app;
 }

@@ -11,7 +11,7 @@ type CompressedPage = Record<ContentEncoding, Buffer>;
 const compressBrotli = promisify(zlib.brotliCompress);
 const compressGzip = promisify(zlib.gzip);
 
-/** A fifth smaller than the quality used per request, for about 0.3 s of CPU time per page. */
+/** About 0.3 s of CPU time per page, which is too much to spend on each request. */
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 } };
 const GZIP_OPTIONS = { level: zlib.constants.Z_BEST_COMPRESSION };
 

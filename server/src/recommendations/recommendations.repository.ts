@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, exists, isNotNull, notExists, sql, type Column } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNull, or, sql, type Column } from 'drizzle-orm';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { dilemmas, options, titles, titleTags, users, votes } from '../database/schema/index.js';
 import type { AnswerTotals, CandidateTag, Pole } from './recommendations.rules.js';
+
+/** Enough for 5 different titles, since a title can be tagged toward both target poles. */
+const MAX_CANDIDATE_COUNT = 10;
+const CANDIDATE_ORDER = sql`strength desc, is_first_pole desc, hash`;
 
 const sumColumn = (column: Column) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 
@@ -25,37 +29,46 @@ function prepareAnswerTotalsStatement(database: Database) {
     .prepare('find_answer_totals');
 }
 
+/** Sorts the tags first, so that titles are checked only until enough candidates are found. */
 function prepareCandidateTagsStatement(database: Database) {
-  const answer = database
-    .select({ dilemmaId: votes.dilemmaId })
-    .from(votes)
-    .where(
-      and(
-        eq(votes.userId, sql.placeholder('userId')),
-        eq(votes.dilemmaId, dilemmas.id),
-        isNotNull(votes.optionId),
-      ),
-    );
-  const unansweredDilemmas = database
-    .select({ id: dilemmas.id })
-    .from(dilemmas)
-    .where(
-      and(eq(dilemmas.titleId, titles.id), eq(dilemmas.status, 'published'), notExists(answer)),
-    );
-  const isTargetPole = sql`(${titleTags.axis}, ${titleTags.direction}) in (
-    select * from unnest(${sql.placeholder('axes')}::axis[], ${sql.placeholder('directions')}::int[])
-  )`;
-
-  return database
+  const userId = sql.placeholder('userId');
+  const matchPole = (name: string) =>
+    sql`(${titleTags.axis}, ${titleTags.direction})
+      = (${sql.placeholder(`${name}Axis`)}, ${sql.placeholder(`${name}Direction`)})`;
+  const sortedTags = database
     .select({
-      titleId: titleTags.titleId,
-      axis: titleTags.axis,
-      direction: titleTags.direction,
-      strength: titleTags.strength,
+      ...getTableColumns(titleTags),
+      isFirstPole: matchPole('first').as('is_first_pole'),
+      hash: sql`uuid_hash_extended(${titleTags.titleId}, (select uuid_hash(${userId})))`.as('hash'),
     })
     .from(titleTags)
-    .innerJoin(titles, eq(titles.id, titleTags.titleId))
-    .where(and(isTargetPole, eq(titles.status, 'published'), exists(unansweredDilemmas)))
+    .where(or(matchPole('first'), matchPole('second')))
+    .orderBy(CANDIDATE_ORDER)
+    .as('sorted_tags');
+
+  const isAnswer = and(eq(votes.userId, userId), eq(votes.dilemmaId, dilemmas.id));
+  const unansweredDilemma = database
+    .select({ id: dilemmas.id })
+    .from(titles)
+    .innerJoin(dilemmas, and(eq(dilemmas.titleId, titles.id), eq(dilemmas.status, 'published')))
+    .leftJoin(votes, isAnswer)
+    .where(
+      and(
+        eq(titles.id, sortedTags.titleId),
+        eq(titles.status, 'published'),
+        isNull(votes.optionId),
+      ),
+    )
+    .limit(1)
+    .as('unanswered_dilemma');
+
+  const { titleId, axis, direction, strength } = sortedTags;
+  return database
+    .select({ titleId, axis, direction, strength })
+    .from(sortedTags)
+    .crossJoinLateral(unansweredDilemma)
+    .orderBy(CANDIDATE_ORDER)
+    .limit(MAX_CANDIDATE_COUNT)
     .prepare('find_candidate_tags');
 }
 
@@ -75,12 +88,18 @@ export class RecommendationsRepository {
     return totals;
   }
 
-  /** Tags toward `poles` of published titles with a published dilemma that is still unanswered. */
-  findCandidateTags(userId: string, poles: Pole[]): Promise<CandidateTag[]> {
+  /** The best tags toward either pole, of published titles with an unanswered published dilemma. */
+  findCandidateTags(
+    userId: string,
+    firstPole: Pole,
+    secondPole = firstPole,
+  ): Promise<CandidateTag[]> {
     return this.candidateTagsStatement.execute({
       userId,
-      axes: poles.map((pole) => pole.axis),
-      directions: poles.map((pole) => pole.direction),
+      firstAxis: firstPole.axis,
+      firstDirection: firstPole.direction,
+      secondAxis: secondPole.axis,
+      secondDirection: secondPole.direction,
     });
   }
 }

@@ -16,8 +16,9 @@ export class RecommendationsService {
     if (!answerTotals) throw new UserNotFoundError();
 
     const targetPoles = selectTargetPoles(answerTotals);
-    if (targetPoles.length === 0) return [];
-    const tags = await this.repository.findCandidateTags(userId, targetPoles);
+    const [firstPole, secondPole] = targetPoles;
+    if (!firstPole) return [];
+    const tags = await this.repository.findCandidateTags(userId, firstPole, secondPole);
     return rankRecommendations(userId, targetPoles, tags);
   }
 }

@@ -105,3 +105,21 @@ it.each([
 
   expect(await getRecommendations()).toEqual([]);
 });
+
+it('finds the 5 best of many titles that are tagged toward both target poles', async () => {
+  await answerTowardTruth(5);
+  await putVote(user, await insertDilemma(server.database, { weights: { wIndColl: -2 } }), 0);
+  const strongTitleIds = [];
+  for (let index = 0; index < 20; index += 1) {
+    const { titleId } = await insertTaggedDilemma({ strength: index < 3 ? 3 : 2 });
+    await server.database
+      .insert(titleTags)
+      .values({ titleId, axis: 'indColl', direction: 1, strength: 3 });
+    if (index < 3) strongTitleIds.push(titleId);
+  }
+
+  expect(await getRecommendations()).toMatchObject([
+    ...Array(3).fill({ titleId: expect.toBeOneOf(strongTitleIds), reason: 'towardMercy' }),
+    ...Array(2).fill({ reason: 'towardCollective' }),
+  ]);
+});

@@ -2,6 +2,8 @@ import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { StatsRepository } from '../../src/stats/stats.repository.js';
+import { StatsService } from '../../src/stats/stats.service.js';
 import { useSecondInstance, useTestServer } from '../support/test-server.js';
 import {
   insertDilemma,
@@ -168,6 +170,23 @@ describe('cache', () => {
 
     expect((await getStats()).total).toBe(500);
   });
+
+  it.each([
+    [500, 1],
+    [499, 3],
+  ])(
+    'serves 3 concurrent misses at %i votes with %i reads',
+    async (voteCount, expectedReadCount) => {
+      await addVotes([voteCount]);
+      const repository = new StatsRepository(server.database);
+      const findTallies = vi.spyOn(repository, 'findTallies');
+      const service = new StatsService(repository, { getUser: () => user });
+
+      await Promise.all([1, 2, 3].map(() => service.getStats(user.id, dilemma.id, 'all')));
+
+      expect(findTallies).toHaveBeenCalledTimes(expectedReadCount);
+    },
+  );
 
   it('holds a response for 2 s from 500 votes on', async ({ onTestFinished }) => {
     await addVotes([500]);
