@@ -65,7 +65,11 @@ async function createAccountTasks(dilemmaList, seed: number) {
 it('keeps tallies exact while votes, moves, merges and deletions race on two instances', async () => {
   const dilemmaList = await createMany(4, () => insertDilemma(server.database));
   for (const dilemma of dilemmaList) await insertVoters(server.database, dilemma, [20, 15, 12]);
-  const taskLists = await createMany(20, (_, seed) => createAccountTasks(dilemmaList, seed));
+  // Sequential, because 20 concurrent deliveries exceed the SMTP timeout on a busy machine.
+  const taskLists = [];
+  for (let seed = 0; seed < 20; seed += 1) {
+    taskLists.push(await createAccountTasks(dilemmaList, seed));
+  }
   // Chunks of five, so that requests of one account and of different accounts both overlap.
   const tasks = [];
   while (taskLists.some((taskList) => taskList.length > 0)) {
