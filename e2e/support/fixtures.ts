@@ -91,8 +91,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   curator: async ({ backend }, provide) => provide(await createCurator(backend)),
 
-  phone: ({ backend, previewUrl, page, locale = '' }, provide) =>
-    providePhone(new Phone(page, previewUrl, backend.url, resolveLocale([locale])), provide),
+  phone: ({ backend, previewUrl, page, locale }, provide) =>
+    providePhone(new Phone(page, previewUrl, backend.url, resolveLocale([locale ?? ''])), provide),
 
   secondPhone: async ({ backend, previewUrl, browser }, provide) => {
     const page = await browser.newPage();
