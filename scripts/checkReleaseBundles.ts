@@ -6,7 +6,7 @@ import { runCommand, runMain } from '../dev/processes';
 import { PLATFORMS, type Platform } from './native/platforms';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
 
-const TARGET_BYTECODE_BYTES = 4_500_000;
+const MAX_BYTECODE_BYTES = 4_500_000;
 
 /** Source paths in the map are relative to the project directory, with a leading slash. */
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|server)\/|node_modules\/react-native-web\//;
@@ -53,8 +53,8 @@ async function checkReleaseBundle(platform: Platform): Promise<void> {
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle must not contain:\n${forbiddenSources.join('\n')}`);
   }
-  if (byteCount > TARGET_BYTECODE_BYTES) {
-    console.warn(`The ${platform} bytecode misses the target of ${TARGET_BYTECODE_BYTES} bytes.`);
+  if (byteCount > MAX_BYTECODE_BYTES) {
+    throw new Error(`The ${platform} bytecode exceeds the limit of ${MAX_BYTECODE_BYTES} bytes.`);
   }
 }
 

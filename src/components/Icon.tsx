@@ -1,12 +1,15 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import { Platform } from 'react-native';
 
 import { useTheme, type ColorName } from '../theme';
+import { ICON_GLYPHS } from './iconGlyphs';
 
-export type IconName = MaterialDesignIconsIconName;
+const MaterialDesignIcons = createIconSet(ICON_GLYPHS, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof ICON_GLYPHS;
 
 export const SHARE_ICON = Platform.OS === 'android' ? 'share-variant-outline' : 'export-variant';
 

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useTranslation } from 'react-i18next';
 
 import { BilingualField } from '../../components/form/BilingualField';
@@ -19,6 +18,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { useAdapters } from '../../services/PlatformContext';
 import { useReloadDilemmaMutation, useSaveDilemmaMutation } from '../../store/curator/curatorApi';
 import { dilemmaDraftChanged } from '../../store/curator/editorDraftsSlice';
+import { createResolver } from '../shared/curator/createResolver';
 import { EditorLayout } from '../shared/curator/EditorLayout';
 import { useContentEditor, type EditorTarget } from '../shared/curator/useContentEditor';
 import { ConceptField } from './ConceptField';
@@ -41,7 +41,7 @@ export function DilemmaEditorForm({ titleId, title, ...target }: DilemmaEditorFo
   const [reloadDilemma] = useReloadDilemmaMutation();
   const editor = useContentEditor<DilemmaFormValues, CuratorDilemma>({
     ...target,
-    resolver: yupResolver(dilemmaFormSchema),
+    resolver: createResolver(dilemmaFormSchema),
     toValues: (dilemma) =>
       dilemma
         ? toDilemmaValues(dilemma)

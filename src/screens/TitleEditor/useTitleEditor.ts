@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -22,6 +21,7 @@ import {
   useSaveTitleMutation,
 } from '../../store/curator/curatorApi';
 import { titleDraftChanged } from '../../store/curator/editorDraftsSlice';
+import { createResolver } from '../shared/curator/createResolver';
 import { useContentEditor, type EditorTarget } from '../shared/curator/useContentEditor';
 
 export function useTitleEditor(target: EditorTarget<CuratorTitle>) {
@@ -57,7 +57,7 @@ export function useTitleEditor(target: EditorTarget<CuratorTitle>) {
 
   const editor = useContentEditor<TitleFormValues, CuratorTitle>({
     ...target,
-    resolver: yupResolver(titleFormSchema),
+    resolver: createResolver(titleFormSchema),
     toValues: (title) => (title ? toTitleValues(title) : EMPTY_TITLE_VALUES),
     findDraft: ({ titles }) => titles[target.id],
     createDraftAction: titleDraftChanged,
