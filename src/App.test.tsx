@@ -23,6 +23,7 @@ import {
 import { createTestDevice } from '../dev/testing/testDevice';
 
 const SEARCH_LABEL = 'What did you just watch?';
+const SYNC_FAILURE_TEXT = 'Couldn’t check for new titles.';
 const ALL_TITLE_NAMES = ['Name of title-1', 'Name of title-2', 'Name of title-3'];
 
 function listTitleNames() {
@@ -172,6 +173,25 @@ describe('Home', () => {
     await pullToRefresh();
     expect(screen.getByText(/Couldn’t reach the server/)).toBeOnTheScreen();
     expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('shows the cached catalog under a banner after a failed sync', async () => {
+    const app = await renderOnboardedApp();
+    app.server.injectFault({ type: 'refuseConnection' });
+    await renderApp(app);
+    expect(screen.getByText(SYNC_FAILURE_TEXT)).toBeOnTheScreen();
+    expect(listTitleNames()).toEqual(ALL_TITLE_NAMES);
+  });
+
+  it('applies catalog changes on Retry in the banner', async () => {
+    const app = await renderOnboardedApp();
+    app.server.injectFault({ type: 'refuseConnection' });
+    await renderApp(app);
+    app.server.clearFaults();
+    app.server.saveContent({ titles: [buildTitle({ id: 'title-3', status: 'retired' })] });
+    await pressButton('Retry');
+    expect(screen.queryByText(SYNC_FAILURE_TEXT)).toBeNull();
+    expect(listTitleNames()).toEqual(['Name of title-1', 'Name of title-2']);
   });
 
   it('labels a title with its year, type and progress', async () => {

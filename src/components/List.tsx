@@ -1,37 +1,13 @@
-import {
-  FlashList,
-  useFlashListContext,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import {
-  Keyboard,
-  RefreshControl,
-  View,
-  type LayoutChangeEvent,
-  type ViewProps,
-} from 'react-native';
+import { Keyboard, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing, useTheme } from '../theme';
+import { ListCell } from './ListCell';
 
 /** These lists are filtered and sorted in place, where anchoring to a row would move the header. */
 const NO_SCROLL_ANCHOR = { disabled: true };
-
-/**
- * FlashList throws when a layout event arrives for an index that it no longer has
- * (https://github.com/Shopify/flash-list/issues/2291).
- */
-function Cell({ index, onLayout, ...props }: ViewProps & { index: number }) {
-  const list = useFlashListContext();
-
-  function reportLayout(event: LayoutChangeEvent) {
-    if (list?.getRef()?.getLayout(index)) onLayout?.(event);
-  }
-
-  return <View {...props} onLayout={reportLayout} />;
-}
 
 /** A virtualized list with the screen margins and the keyboard behaviour of a search screen. */
 export function List<Item>({
@@ -43,7 +19,7 @@ export function List<Item>({
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   return (
     <FlashList
-      CellRendererComponent={Cell}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

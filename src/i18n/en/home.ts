@@ -21,6 +21,7 @@ export const home = {
     refresh: 'Check again',
   },
   loadFailed: 'Couldn’t load the catalog',
+  syncFailed: 'Couldn’t check for new titles.',
   noMatches: 'Try another spelling, or the title in English or Russian.',
   noFilterMatches: 'No title fits this filter yet.',
   allAnswered: 'You’ve answered everything',

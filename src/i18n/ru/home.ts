@@ -26,6 +26,7 @@ export const home: RussianMessages<typeof english> = {
     refresh: 'Обновить',
   },
   loadFailed: 'Не удалось загрузить каталог',
+  syncFailed: 'Не удалось обновить каталог.',
   noMatches: 'Попробуйте написать иначе, по-русски или по-английски.',
   noFilterMatches: 'Под этот фильтр пока ничего не подходит.',
   allAnswered: 'Вы ответили на всё',

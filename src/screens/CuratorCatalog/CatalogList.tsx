@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import type { ButtonProps } from '../../components/Button';
@@ -16,7 +16,7 @@ import {
 } from '../../domain/curator/catalogRows';
 import { isDilemma, type CuratorCatalog } from '../../domain/curator/content';
 import { selectIsOnline, useAppSelector } from '../../store';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { CuratorDilemmaRow } from '../shared/curator/CuratorDilemmaRow';
 import { CuratorTitleRow } from './CuratorTitleRow';
 import { useCatalogRows } from './useCatalogRows';
@@ -38,7 +38,6 @@ interface CatalogListProps {
 
 export function CatalogList({ catalog, hasRefreshFailed, addAction, onRefresh }: CatalogListProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useAppSelector(selectIsOnline);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ContentFilter>('all');
@@ -111,15 +110,8 @@ export function CatalogList({ catalog, hasRefreshFailed, addAction, onRefresh }:
       renderItem={renderRow}
       ListHeaderComponent={isCatalogEmpty ? null : header}
       ListEmptyComponent={emptyState}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surfaceRaised}
-        />
-      }
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
     />
   );
 }

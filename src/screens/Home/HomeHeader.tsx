@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
-import { SearchField } from '../../components/SearchField';
 import { TITLE_FILTERS, type TitleFilter } from '../../domain/titleFilters';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { selectConcepts, selectIsCurator, selectIsOnline, useAppSelector } from '../../store';
+import { selectConcepts, selectIsCurator, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { ContinueCard } from './ContinueCard';
+import { SyncBanner } from './SyncBanner';
+import { TitleSearchField } from './TitleSearchField';
 import { COLUMN_GAP } from './useGridLayout';
 
 interface HomeHeaderProps {
@@ -31,7 +31,6 @@ export function HomeHeader({
 }: HomeHeaderProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isOnline = useAppSelector(selectIsOnline);
   const isCurator = useAppSelector(selectIsCurator);
   const hasConcepts = useAppSelector((state) => selectConcepts(state).length > 0);
   return (
@@ -52,14 +51,10 @@ export function HomeHeader({
           />
         )}
       </LargeTitle>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('home.offline')} />}
+      <SyncBanner hasTitles={hasTitles} />
       {hasTitles && (
         <>
-          <SearchField
-            placeholder={t('home.searchPlaceholder')}
-            value={query}
-            onChangeText={onChangeQuery}
-          />
+          <TitleSearchField query={query} onChangeQuery={onChangeQuery} />
           <ChipGroup
             label={t('home.filterLabel')}
             overflow="scroll"

@@ -1,14 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
 import type { Title } from '../../domain/catalog';
 import type { TitleFilter } from '../../domain/titleFilters';
 import { selectPublishedTitles, syncCatalog, useAppSelector } from '../../store';
 import { sizes } from '../../theme';
-import { Screen } from '../../components/Screen';
 import { useThunk } from '../shared/useThunk';
 import { EmptyCatalog } from './EmptyCatalog';
 import { HomeHeader } from './HomeHeader';
@@ -20,7 +20,7 @@ import { useVisibleTitles } from './useVisibleTitles';
 export function HomeScreen() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TitleFilter>('all');
-  const titles = useVisibleTitles(useDeferredValue(query), filter);
+  const titles = useVisibleTitles(query, filter);
   const hasTitles = useAppSelector((state) => selectPublishedTitles(state).length > 0);
   const { columnCount, posterWidth } = useGridLayout();
   const [refreshCatalog, isRefreshing] = useThunk(syncCatalog);
@@ -62,7 +62,8 @@ export function HomeScreen() {
             <EmptyCatalog />
           )
         }
-        refreshing={isRefreshing} onRefresh={() => refreshCatalog()}
+        refreshing={isRefreshing}
+        onRefresh={() => refreshCatalog()}
       />
     </Screen>
   );
