@@ -24,7 +24,7 @@ export function createApp({ Gradient, ...servicesOptions }: AppOptions) {
   return function App() {
     useEffect(() => {
       void store.dispatch(startApp());
-    }, [store]);
+    }, []);
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>

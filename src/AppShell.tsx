@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 
@@ -32,10 +32,8 @@ export function AppShell() {
   const apiBaseUrl = useAppSelector(selectApiBaseUrl);
 
   const locale = useAppSelector(selectLocale);
-  const [i18n] = useState(() => createI18n(locale));
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(locale);
-  }, [i18n, locale]);
+  // A new instance reaches the screens through context, which lets a hidden tab defer it.
+  const i18n = useMemo(() => createI18n(locale), [locale]);
 
   const themePreference = useAppSelector(selectThemePreference);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';

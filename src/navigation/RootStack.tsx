@@ -21,7 +21,10 @@ import { groupGameScreens } from './groupGameScreens';
 import { Stack } from './Stack';
 import { Tabs } from './Tabs';
 
-/** The session phase decides which screens exist, so no screen can outlive its account. */
+/**
+ * The session phase decides which screens exist, so no screen can outlive its account. Metro
+ * inlines requires, so a screen given by `getComponent` loads its modules on the first visit.
+ */
 export function RootStack() {
   const phase = useAppSelector(selectSessionPhase);
   const isCurator = useAppSelector(selectIsCurator);
@@ -34,10 +37,12 @@ export function RootStack() {
         animation: isMotionReduced ? 'none' : undefined,
       }}
     >
-      {phase === 'welcome' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-      {phase === 'onboarding' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {phase === 'welcome' && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+      {phase === 'onboarding' && (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
       {phase === 'accountRecovery' && (
-        <Stack.Screen name="AccountRecovery" component={AccountRecoveryScreen} />
+        <Stack.Screen name="AccountRecovery" getComponent={() => AccountRecoveryScreen} />
       )}
       {phase === 'ready' && (
         <Stack.Group>
@@ -53,18 +58,18 @@ export function RootStack() {
             getId={({ params }) => params.dilemmaId}
           />
           <Stack.Screen name="Result" component={ResultScreen} />
-          <Stack.Screen name="Concepts" component={ConceptsScreen} />
-          <Stack.Screen name="Concept" component={ConceptScreen} />
-          <Stack.Screen name="Axis" component={AxisScreen} />
-          <Stack.Screen name="StatsBrowser" component={StatsBrowserScreen} />
-          <Stack.Screen name="ShareProfile" component={ShareProfileScreen} />
-          <Stack.Screen name="Demographics" component={DemographicsScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Concepts" getComponent={() => ConceptsScreen} />
+          <Stack.Screen name="Concept" getComponent={() => ConceptScreen} />
+          <Stack.Screen name="Axis" getComponent={() => AxisScreen} />
+          <Stack.Screen name="StatsBrowser" getComponent={() => StatsBrowserScreen} />
+          <Stack.Screen name="ShareProfile" getComponent={() => ShareProfileScreen} />
+          <Stack.Screen name="Demographics" getComponent={() => DemographicsScreen} />
+          <Stack.Screen name="About" getComponent={() => AboutScreen} />
           {groupGameScreens}
           {isCurator && curatorScreens}
         </Stack.Group>
       )}
-      <Stack.Screen name="SignIn" component={SignInScreen} navigationKey={phase} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} navigationKey={phase} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,13 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
+import { I18nContext, I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, ScreenContainer } from 'react-native-screens';
@@ -9,6 +17,22 @@ import type { TabParamList } from './types';
 
 const INACTIVE = 0;
 const ACTIVE = 2;
+
+/** A hidden tab changes its language in a background render, after the selected tab has. */
+function TabScreen({ isSelected, children }: { isSelected: boolean; children: ReactNode }) {
+  const { i18n } = useContext(I18nContext);
+  const deferredI18n = useDeferredValue(i18n);
+  return (
+    <Screen
+      enabled
+      activityState={isSelected ? ACTIVE : INACTIVE}
+      aria-hidden={!isSelected}
+      style={StyleSheet.absoluteFill}
+    >
+      <I18nextProvider i18n={isSelected ? i18n : deferredI18n}>{children}</I18nextProvider>
+    </Screen>
+  );
+}
 
 /** Bottom tabs inside the stack. A tab mounts on its first visit and then keeps its state. */
 function TabNavigator({ children }: { children: ReactNode }) {
@@ -41,15 +65,9 @@ function TabNavigator({ children }: { children: ReactNode }) {
             {state.routes.map(
               ({ key }, index) =>
                 visitedIndexes.includes(index) && (
-                  <Screen
-                    key={key}
-                    enabled
-                    activityState={index === state.index ? ACTIVE : INACTIVE}
-                    aria-hidden={index !== state.index}
-                    style={StyleSheet.absoluteFill}
-                  >
+                  <TabScreen key={key} isSelected={index === state.index}>
                     {descriptors[key]?.render()}
-                  </Screen>
+                  </TabScreen>
                 ),
             )}
           </ScreenContainer>

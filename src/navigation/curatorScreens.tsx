@@ -18,9 +18,9 @@ export type CuratorParamList = {
 
 export const curatorScreens = (
   <Stack.Group>
-    <Stack.Screen name="CuratorCatalog" component={CuratorCatalogScreen} />
-    <Stack.Screen name="TitleEditor" component={TitleEditorScreen} />
-    <Stack.Screen name="DilemmaEditor" component={DilemmaEditorScreen} />
-    <Stack.Screen name="DilemmaPreview" component={DilemmaPreviewScreen} />
+    <Stack.Screen name="CuratorCatalog" getComponent={() => CuratorCatalogScreen} />
+    <Stack.Screen name="TitleEditor" getComponent={() => TitleEditorScreen} />
+    <Stack.Screen name="DilemmaEditor" getComponent={() => DilemmaEditorScreen} />
+    <Stack.Screen name="DilemmaPreview" getComponent={() => DilemmaPreviewScreen} />
   </Stack.Group>
 );

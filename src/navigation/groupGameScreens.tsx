@@ -9,7 +9,7 @@ export type GroupGameParamList = {
 
 export const groupGameScreens = (
   <Stack.Group>
-    <Stack.Screen name="GroupGame" component={GroupGameScreen} />
-    <Stack.Screen name="ShareGroupGame" component={ShareGroupGameScreen} />
+    <Stack.Screen name="GroupGame" getComponent={() => GroupGameScreen} />
+    <Stack.Screen name="ShareGroupGame" getComponent={() => ShareGroupGameScreen} />
   </Stack.Group>
 );

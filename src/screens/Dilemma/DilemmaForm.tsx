@@ -7,8 +7,7 @@ import { OptionList } from '../../components/dilemma/OptionList';
 import type { Dilemma, Title } from '../../domain/catalog';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { useAdapters } from '../../services/PlatformContext';
-import { confirmAnswer } from '../../store';
-import { useThunk } from '../shared/useThunk';
+import { ConfirmButton } from './ConfirmButton';
 import { DilemmaLayout } from './DilemmaLayout';
 import { RemoveAnswerButton } from './RemoveAnswerButton';
 
@@ -27,16 +26,6 @@ export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps
   const [draftOptionId, setDraftOptionId] = useState<string>();
   const isReadOnly = chosenOptionId !== undefined && draftOptionId === undefined;
 
-  const [submitAnswer] = useThunk(confirmAnswer, {
-    onSuccess(deltas, [{ optionId }]) {
-      haptics.playConfirmation();
-      // `replace` acts on the focused screen, which Back or a link can change during the write.
-      if (navigation.isFocused()) {
-        navigation.replace('Result', { dilemmaId, confirmation: { optionId, deltas } });
-      }
-    },
-  });
-
   function openResult() {
     navigation.replace('Result', { dilemmaId });
   }
@@ -44,14 +33,6 @@ export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps
   function selectOption(optionId: string) {
     haptics.playSelection();
     setDraftOptionId(optionId);
-  }
-
-  function confirmSelection() {
-    if (draftOptionId === undefined || draftOptionId === chosenOptionId) {
-      openResult();
-    } else {
-      submitAnswer({ dilemmaId, optionId: draftOptionId });
-    }
   }
 
   const footer = isReadOnly ? (
@@ -64,10 +45,10 @@ export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps
       <Button label={t('dilemma.seeResult')} onPress={openResult} />
     </ButtonRow>
   ) : (
-    <Button
-      label={t('dilemma.confirm')}
-      isDisabled={draftOptionId === undefined}
-      onPress={confirmSelection}
+    <ConfirmButton
+      dilemmaId={dilemmaId}
+      draftOptionId={draftOptionId}
+      chosenOptionId={chosenOptionId}
     />
   );
 

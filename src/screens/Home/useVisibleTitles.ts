@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Title } from '../../domain/catalog';
 import { localizeField } from '../../domain/localizedText';
@@ -7,20 +7,32 @@ import { filterTitles, type TitleFilter } from '../../domain/titleFilters';
 import { useLocale } from '../../i18n';
 import { selectCompletedTitleIds, selectPublishedTitles, useAppSelector } from '../../store';
 
+const NO_TITLES: Title[] = [];
+const NO_TITLE_IDS: ReadonlySet<string> = new Set();
+
+function getSearchTexts({ nameEn, nameRu, year }: Title): string[] {
+  return [nameEn, nameRu, String(year)];
+}
+
 /** Each stage is memoised separately, so that a keystroke repeats only the search. */
 export function useVisibleTitles(query: string, filter: TitleFilter): Title[] {
   const locale = useLocale();
   const titles = useAppSelector(selectPublishedTitles);
-  const completedTitleIds = useAppSelector(selectCompletedTitleIds);
-  const index = useMemo(
-    () => createSearchIndex(titles, ({ nameEn, nameRu, year }) => [nameEn, nameRu, String(year)]),
-    [titles],
+  // Under the other filters, a vote does not render the list again.
+  const completedTitleIds = useAppSelector((state) =>
+    filter === 'unanswered' ? selectCompletedTitleIds(state) : NO_TITLE_IDS,
   );
-  const sortedIndex = useMemo(
-    () => sortByName(index, ({ item }) => localizeField(item, 'name', locale).text),
-    [index, locale],
+  const sortedTitles = useMemo(
+    () => sortByName(titles, (title) => localizeField(title, 'name', locale).text),
+    [titles, locale],
   );
-  const matches = useMemo(() => searchItems(sortedIndex, query), [sortedIndex, query]);
+  // The first frame has no query, so the search index is built in a background render.
+  const indexedTitles = useDeferredValue(sortedTitles, NO_TITLES);
+  const index = useMemo(() => createSearchIndex(indexedTitles, getSearchTexts), [indexedTitles]);
+  const matches = useMemo(
+    () => (query === '' ? sortedTitles : searchItems(index, query)),
+    [sortedTitles, index, query],
+  );
   return useMemo(
     () => filterTitles(matches, filter, completedTitleIds),
     [matches, filter, completedTitleIds],

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -61,7 +62,7 @@ function NoticeCard(props: NoticeProps) {
   );
 }
 
-export function ChallengeFilms({ profile }: { profile: Profile }) {
+export const ChallengeFilms = memo(function ChallengeFilms({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
 
   function renderContent() {
@@ -83,7 +84,7 @@ export function ChallengeFilms({ profile }: { profile: Profile }) {
       {renderContent()}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.md },

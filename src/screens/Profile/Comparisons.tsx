@@ -1,15 +1,16 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { countCharacterMatches } from '../../domain/answerSummaries';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { selectCountedAnswers, useAppSelector } from '../../store';
+import type { CountedAnswer } from '../../store';
 
-export function Comparisons() {
+export const Comparisons = memo(function Comparisons({ answers }: { answers: CountedAnswer[] }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { matchCount, sceneCount } = countCharacterMatches(useAppSelector(selectCountedAnswers));
+  const { matchCount, sceneCount } = countCharacterMatches(answers);
   return (
     <ListGroup>
       {sceneCount > 0 && (
@@ -26,4 +27,4 @@ export function Comparisons() {
       />
     </ListGroup>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -9,17 +9,21 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { AXES, getPole, type Axis } from '../../domain/axes';
+import type { ProfileSnapshot } from '../../domain/profile';
 import { formatDate, formatScore, useLocale, useLocalizeField } from '../../i18n';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { selectDilemma, selectSnapshots, selectTitle, useAppSelector } from '../../store';
+import { selectDilemma, selectTitle, useAppSelector } from '../../store';
 import { DilemmaSummary } from '../shared/DilemmaSummary';
 
-export function HistoryCard() {
+export const HistoryCard = memo(function HistoryCard({
+  snapshots,
+}: {
+  snapshots: ProfileSnapshot[];
+}) {
   const { t } = useTranslation();
   const locale = useLocale();
   const localizeField = useLocalizeField();
   const navigation = useStackNavigation();
-  const snapshots = useAppSelector(selectSnapshots);
   const [axis, setAxis] = useState<Axis>('pragIdeal');
   const scores = useMemo(() => snapshots.map((item) => item.scores[axis]), [snapshots, axis]);
 
@@ -95,4 +99,4 @@ export function HistoryCard() {
       </Touchable>
     </Card>
   );
-}
+});

@@ -1,0 +1,63 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollView } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Glow } from '../../components/Glow';
+import { SHARE_ICON } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { LargeTitle } from '../../components/LargeTitle';
+import { AxisBar } from '../../components/profile/AxisBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { listLeanings } from '../../domain/archetypes';
+import { AXES } from '../../domain/axes';
+import type { Profile } from '../../domain/profile';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { spacing } from '../../theme';
+import { ArchetypeSummary } from './ArchetypeSummary';
+import { ProfileDetails } from './ProfileDetails';
+
+export const ProfileContent = memo(function ProfileContent({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  const [strongestPole] = listLeanings(profile.scores);
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      collapsedTitle={t('common.tabs.Profile')}
+      backdrop={<Glow color={strongestPole ?? 'accent'} diameter={480} style={styles.glow} />}
+    >
+      <LargeTitle title={t('common.tabs.Profile')}>
+        <IconButton
+          icon={SHARE_ICON}
+          label={t('profile.share.title')}
+          onPress={() => navigation.navigate('ShareProfile')}
+        />
+      </LargeTitle>
+      <ArchetypeSummary profile={profile} />
+      <Card style={styles.bars}>
+        {AXES.map((axis) => (
+          <AxisBar
+            key={axis}
+            axis={axis}
+            score={profile.scores[axis]}
+            onPress={() => navigation.navigate('Axis', { axis })}
+          />
+        ))}
+        <Text variant="caption" color="textSecondary" isCentered>
+          {t('profile.axisHint')}
+        </Text>
+      </Card>
+      <ProfileDetails profile={profile} />
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  glow: { top: -120, right: -180 },
+  bars: { gap: spacing.sm },
+});
