@@ -30,6 +30,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
         <Text
           variant={isSelected === false ? 'label' : 'labelStrong'}
           color={isSelected ? 'background' : unselectedColor}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -51,5 +52,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radii.full,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
 }));

@@ -2,7 +2,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, durationsMs } from '../theme';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 /** Repeats the screen's heading, so it is hidden from screen readers. */
@@ -13,7 +13,12 @@ export function CollapsedTitle({ title }: { title: string }) {
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View aria-hidden style={[styles.bar, { paddingTop: top }, opacityStyle]}>
-      <Text variant="bodyStrong" isCentered style={styles.title}>
+      <Text
+        variant="bodyStrong"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
     </Animated.View>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useIsCompactLayout } from '../theme';
 import { IconButton, type IconButtonProps } from './IconButton';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 
 interface HeaderProps {
   title?: string;
@@ -13,12 +13,19 @@ interface HeaderProps {
 
 export function Header({ title, onBack, action }: HeaderProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" size={28} label={t('common.back')} onPress={onBack} />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="bodyStrong" numberOfLines={1} isCentered>
+          <Text
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={isCompact ? 2 : 1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            isCentered
+          >
             {title}
           </Text>
         ) : null}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../theme';
+import { sizes, spacing, useIsCompactLayout } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,9 +15,12 @@ interface ListRowProps {
 }
 
 export function ListRow({ icon, label, description, isDestructive, onPress }: ListRowProps) {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
-      <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textSecondary'} />
+      {!isCompact && (
+        <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textSecondary'} />
+      )}
       <View style={styles.text}>
         <Text color={isDestructive ? 'error' : 'text'}>{label}</Text>
         {description !== undefined && (

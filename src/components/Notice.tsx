@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type ColorName } from '../theme';
+import { sizes, spacing, useIsCompactLayout, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,10 +14,11 @@ export interface NoticeProps {
 
 /** One line of status with an optional action, for use inside a card. */
 export function Notice({ icon, iconColor = 'textSecondary', message, action }: NoticeProps) {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.row}>
+    <View style={isCompact ? styles.column : styles.row}>
       <Icon name={icon} size={20} color={iconColor} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" style={!isCompact && styles.message}>
         {message}
       </Text>
       {action && (
@@ -33,6 +34,7 @@ export function Notice({ icon, iconColor = 'textSecondary', message, action }: N
 
 const styles = StyleSheet.create({
   row: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.xs, paddingVertical: spacing.md },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

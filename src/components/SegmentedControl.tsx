@@ -35,8 +35,14 @@ export function SegmentedControl<Value extends string | number>({
   const textVariants = TEXT_VARIANTS[size === 'small' && isNarrow ? 'narrow' : size];
   // Segments are nearly equal, but a long label can take width from its neighbours.
   const minWidth = `${90 / options.length}%` as const;
+  // Fully rounded ends would cut into a label of two lines.
+  const isMultiline = options.some((option) => option.label.includes('\n'));
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, isHorizontal && styles.row]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isHorizontal && styles.row, isMultiline && styles.multilineTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -48,7 +54,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.target, styles[size], isHorizontal && [styles.column, { minWidth }]]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isMultiline && styles.multilineSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant={textVariants[isSelected ? 'selected' : 'unselected']}
                 color={isSelected ? 'background' : 'textSecondary'}
@@ -78,5 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 2,
     borderRadius: radii.full,
   },
+  multilineTrack: { borderRadius: radii.field },
+  multilineSegment: { borderRadius: radii.field - spacing.xs },
   selected: { backgroundColor: colors.text },
 }));

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, durationsMs, radii, SCRIM_COLOR, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_PINNED_FONT_SCALE, Text } from './Text';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const SLIDE_DISTANCE = 80;
@@ -62,7 +62,12 @@ export function Sheet({ title, onClose, isScrollable = true, isFullHeight, child
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text
+              role="heading"
+              variant="heading"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton

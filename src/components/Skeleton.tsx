@@ -23,6 +23,8 @@ export function Skeleton({ style, children }: PropsWithChildren<{ style?: StyleP
   return (
     <Animated.View
       accessible
+      // Gives a hardware keyboard a focus target in a list that has no rows yet.
+      tabIndex={0}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[style, opacityStyle]}

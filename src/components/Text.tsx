@@ -10,8 +10,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+
+/** The limit for text in a header or a footer, which takes its height from the scrolling content. */
+export const MAX_PINNED_FONT_SCALE = 1.4;
 /** Headings stop growing at this size, so that a long word still fits on one line. */
-const MAX_SCALED_FONT_SIZE = 38;
+const MAX_SCALED_FONT_SIZE = 36;
 
 /** The largest multiplier that the system text size may apply. A fixed-size image sets it to 1. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);

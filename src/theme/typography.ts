@@ -23,6 +23,12 @@ export const typography = {
   headline: { fontFamily: fonts.serifSemiBold, fontSize: 24, lineHeight: 31 },
   heading: { fontFamily: fonts.serifSemiBold, fontSize: 20, lineHeight: 26 },
   subheading: { fontFamily: fonts.serifSemiBold, fontSize: 17, lineHeight: 23 },
+  sceneHeading: {
+    fontFamily: fonts.serifSemiBold,
+    fontSize: 28,
+    lineHeight: 36,
+    letterSpacing: -0.4,
+  },
   scene: { fontFamily: fonts.serif, fontSize: 18, lineHeight: 28 },
   sceneItalic: { fontFamily: fonts.serifItalic, fontSize: 18, lineHeight: 28 },
   prose: { fontFamily: fonts.serif, fontSize: 16, lineHeight: 24 },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Bilingual } from '../../domain/localizedText';
 import { getOptionLetter, useLocale, useLocalizeField } from '../../i18n';
-import { applyOpacity, createThemedStyles, spacing } from '../../theme';
+import { applyOpacity, createThemedStyles, spacing, useIsCompactLayout } from '../../theme';
 import { TouchableCard } from '../Card';
 import { ContentText } from '../ContentText';
 import { Marker } from '../Marker';
@@ -19,6 +19,7 @@ interface OptionListProps {
 export function OptionList({ options, selectedOptionId, onSelect, isReadOnly }: OptionListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   const locale = useLocale();
   const localizeField = useLocalizeField();
   return (
@@ -38,13 +39,13 @@ export function OptionList({ options, selectedOptionId, onSelect, isReadOnly }: 
               aria-checked={isSelected}
               disabled={isReadOnly}
               onPress={() => onSelect(option.id)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, !isCompact && styles.row, isSelected && styles.selected]}
             >
               <Marker label={getOptionLetter(index, locale)} isChecked={isSelected} />
               <ContentText
                 value={text}
                 color={isReadOnly && !isSelected ? 'textSecondary' : 'text'}
-                style={styles.text}
+                style={!isCompact && styles.text}
               />
             </TouchableCard>
           );
@@ -57,7 +58,8 @@ export function OptionList({ options, selectedOptionId, onSelect, isReadOnly }: 
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: spacing.sm, marginTop: spacing.sm },
   options: { gap: 10 },
-  option: { flexDirection: 'row', alignItems: 'center', paddingVertical: 14 },
+  option: { paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   selected: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.12) },
   text: { flex: 1 },
 }));

@@ -40,7 +40,7 @@ export function Scene({ dilemma, heading, isCovered }: SceneProps) {
           </Text>
         </View>
       </View>
-      <ContentText value={heading} role="heading" variant="display" style={styles.heading} />
+      <ContentText value={heading} role="heading" variant="sceneHeading" />
       {!isCovered && <ContentText value={localizeField(dilemma, 'setup')} variant="scene" />}
     </View>
   );
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
   },
   notes: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrink: { flexShrink: 1 },
-  heading: { fontSize: 28, lineHeight: 36 },
 });

@@ -5,7 +5,7 @@ import type { DilemmaOption } from '../../domain/catalog';
 import type { StatsBreakdown } from '../../domain/stats';
 import { UNLOCK_VOTE_COUNT, type StatsGroup } from '../../domain/statsGroups';
 import { formatAgeBand, getCountryName, getOptionLetter, useLocale } from '../../i18n';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { Divider } from '../Divider';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
@@ -28,6 +28,8 @@ export function BreakdownStats({
 }: BreakdownStatsProps) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const isCompact = useIsCompactLayout();
+  const layoutStyle = isCompact ? styles.group : styles.row;
 
   function getGroupName(key: string): string {
     if (key === 'other') return t('stats.other');
@@ -45,12 +47,12 @@ export function BreakdownStats({
       {groups.map(({ key, percentages }) => (
         <View key={key} accessible style={styles.group}>
           <Text variant="labelStrong">{getGroupName(key)}</Text>
-          <View style={styles.row}>
+          <View style={layoutStyle}>
             {options.map(({ id }, index) => {
               const isChosen = id === chosenOptionId;
               const percentage = percentages[id] ?? 0;
               return (
-                <View key={id} style={styles.cell}>
+                <View key={id} style={[styles.cell, !isCompact && styles.fill]}>
                   <ProgressBar percentage={percentage} color={isChosen ? 'accent' : 'outline'} />
                   <Text
                     variant={isChosen ? 'captionStrong' : 'caption'}
@@ -66,7 +68,7 @@ export function BreakdownStats({
       ))}
       <Divider />
       {options.map((option, index) => (
-        <View key={option.id} accessible style={styles.row}>
+        <View key={option.id} accessible style={layoutStyle}>
           <Text
             variant="labelStrong"
             color={option.id === chosenOptionId ? 'accent' : 'textSecondary'}
@@ -83,5 +85,6 @@ export function BreakdownStats({
 const styles = StyleSheet.create({
   group: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  cell: { flex: 1, gap: spacing.xs },
+  cell: { gap: spacing.xs },
+  fill: { flex: 1 },
 });

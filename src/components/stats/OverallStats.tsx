@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DilemmaOption } from '../../domain/catalog';
 import type { PercentagesByOptionId } from '../../domain/statsGroups';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { formatOverallPercentage } from './formatPercentage';
@@ -15,12 +15,13 @@ export interface OverallStatsProps {
 }
 
 export function OverallStats({ options, chosenOptionId, percentages }: OverallStatsProps) {
+  const isCompact = useIsCompactLayout();
   return options.map((option) => {
     const isChosen = option.id === chosenOptionId;
     const percentage = percentages[option.id] ?? 0;
     return (
       <View key={option.id} accessible style={styles.option}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, !isCompact && styles.row]}>
           <OptionLabel option={option} isChosen={isChosen} />
           <Text variant="bodyStrong">{formatOverallPercentage(percentage, isChosen)}</Text>
         </View>
@@ -32,5 +33,6 @@ export function OverallStats({ options, chosenOptionId, percentages }: OverallSt
 
 const styles = StyleSheet.create({
   option: { gap: 6 },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  labels: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
 });

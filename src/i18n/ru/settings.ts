@@ -42,7 +42,7 @@ export const settings: RussianMessages<typeof english> = {
     sending: 'Отправляем…',
     offline: 'Всё сохранено на телефоне, ждём сеть',
     nextRetry: 'Следующая попытка через {{seconds}} с',
-    syncNow: 'Синхронизировать',
+    syncNow: 'Обновить сейчас',
     discard: 'Отменить',
     unknownDilemma: 'Ответ на удалённую дилемму',
   },

@@ -15,7 +15,7 @@ export const stats: RussianMessages<typeof english> = {
   },
   you: 'Вы',
   other: 'Остальные',
-  locked: 'Статистика откроется после {{threshold}} голосов (сейчас {{total}})',
+  locked: 'Статистика откроется после {{threshold}} голосов (сейчас\u00A0{{total}})',
   noGroups:
     'Пока нет достаточно больших групп. Чтобы ответы оставались анонимными, в каждой нужно не меньше {{threshold}} голосов.',
   loadFailed: 'Не удалось загрузить статистику.',

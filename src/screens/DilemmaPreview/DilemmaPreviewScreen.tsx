@@ -11,7 +11,7 @@ import { LanguagePicker } from '../../components/LanguagePicker';
 import { Overline } from '../../components/Overline';
 import { DeltaChips } from '../../components/profile/DeltaChips';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../components/Text';
 import { findOption, type Dilemma } from '../../domain/catalog';
 import { localizeField } from '../../domain/localizedText';
 import { listOptionDirections } from '../../domain/optionDirections';
@@ -57,7 +57,12 @@ export function DilemmaPreviewScreen({ route }: ScreenProps<'DilemmaPreview'>) {
   const previewI18n = useMemo(() => createI18n(locale), [locale]);
   const footer = (
     <>
-      <Text variant="caption" color="textSecondary" isCentered>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        isCentered
+      >
         {t('curator.previewNote')}
       </Text>
       <LanguagePicker value={locale} onChange={setLocale} />

@@ -35,7 +35,7 @@ export function SettingsScreen() {
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
-    <Screen scrollRef={scrollRef}>
+    <Screen scrollRef={scrollRef} collapsedTitle={t('common.tabs.Settings')}>
       <LargeTitle title={t('common.tabs.Settings')} />
       <Section title={t('settings.language')}>
         <LanguagePicker value={locale} onChange={(value) => dispatch(setLocale(value))} />

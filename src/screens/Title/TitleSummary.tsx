@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.lg, marginBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   details: { gap: 6 },
-  progress: { width: 116 },
+  progress: { width: 116, marginTop: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
 import { SHARE_IMAGE_PIXELS, ShareImagePreview } from '../../components/ShareImagePreview';
 import { showErrorToast, showSuccessToast } from '../../components/Toast';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../../components/Text';
 import { useAdapters } from '../../services/PlatformContext';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -42,7 +43,9 @@ export function ShareImageScreen({ title, children }: PropsWithChildren<{ title:
   const footer = (
     <>
       {/* Not a modal: iOS cannot present the share sheet while a modal is being dismissed. */}
-      {isAccessDenied && <Banner icon="image-off-outline" message={t('shareImage.denied')} />}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {isAccessDenied && <Banner icon="image-off-outline" message={t('shareImage.denied')} />}
+      </MaxFontScaleContext>
       <ButtonRow>
         <Button
           label={t('shareImage.save')}

@@ -6,7 +6,7 @@ import { Emblem } from '../../../components/profile/Emblem';
 import { Text } from '../../../components/Text';
 import type { GroupGame } from '../../../domain/groupGame';
 import { calculatePlayerScores, listStrongestLeanings } from '../../../domain/groupGameResults';
-import { spacing } from '../../../theme';
+import { spacing, useIsCompactLayout } from '../../../theme';
 import { PlayerAvatar } from '../players/PlayerAvatar';
 import type { Player } from '../players/usePlayers';
 
@@ -30,6 +30,7 @@ interface LeaningRowProps {
 export function LeaningRow({ game, player, size = 'regular' }: LeaningRowProps) {
   const { t } = useTranslation();
   const { nameVariant, nameLineCount, leaningVariant, emblemSize } = LAYOUTS[size];
+  const isCompact = useIsCompactLayout() && size === 'regular';
   const scores = calculatePlayerScores(game, player.index);
   const poles = listStrongestLeanings(scores);
 
@@ -52,7 +53,7 @@ export function LeaningRow({ game, player, size = 'regular' }: LeaningRowProps) 
           ))}
         </Text>
       </View>
-      <Emblem scores={scores} size={emblemSize} />
+      {!isCompact && <Emblem scores={scores} size={emblemSize} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorMessage } from '../../../components/ErrorMessage';
 import { FormScreen } from '../../../components/form/FormScreen';
 import type { IconButtonProps } from '../../../components/IconButton';
+import { MAX_PINNED_FONT_SCALE, MaxFontScaleContext } from '../../../components/Text';
 import type { ContentKind, CuratorContent } from '../../../domain/curator/content';
 import type { Failure } from '../../../domain/failure';
 import { describeFailure, useLocale } from '../../../i18n';
@@ -71,8 +72,10 @@ export function EditorLayout<Values extends FieldValues, Content extends Curator
   );
   const footer = (
     <>
-      {progress}
-      {failure && <SaveFailure failure={failure} />}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {progress}
+        {failure && <SaveFailure failure={failure} />}
+      </MaxFontScaleContext>
       <SaveButtons
         status={status}
         activeIntent={activeIntent}
