@@ -17,6 +17,18 @@
       #root {
         display: flex;
       }
+      /* As on a phone, text in a row can shrink below the width of its longest word. */
+      [dir='auto'] {
+        min-width: 0;
+      }
+      /* As on a phone, a field draws its own focus state and grows with its text. */
+      input,
+      textarea {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
       #root:has(> iframe) {
         background: #262320;
       }

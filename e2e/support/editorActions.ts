@@ -4,7 +4,7 @@ import type { Phone } from './phone';
 import { getButton, openTab } from './player';
 import { launchSignedIn } from './signIn';
 
-const CURATOR_EMAIL = 'editor@understudy.test';
+export const CURATOR_EMAIL = 'editor@understudy.test';
 
 export async function launchAsCurator(phone: Phone, backend: Backend) {
   await backend.grantCurator(CURATOR_EMAIL);

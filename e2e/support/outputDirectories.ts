@@ -9,3 +9,4 @@ const OUTPUT_DIRECTORY = path.resolve(
 
 export const PREVIEW_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'preview');
 export const RESULTS_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'results');
+export const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
