@@ -36,7 +36,7 @@ function TabScreen({ isSelected, children }: { isSelected: boolean; children: Re
 
 /** Bottom tabs inside the stack. A tab mounts on its first visit and then keeps its state. */
 function TabNavigator({ children }: { children: ReactNode }) {
-  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(TabRouter, {
+  const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, {
     children,
   });
   const [visitedIndexes, setVisitedIndexes] = useState([state.index]);
@@ -57,24 +57,22 @@ function TabNavigator({ children }: { children: ReactNode }) {
     navigation.navigate(name);
   }
 
-  return (
-    <NavigationContent>
-      <View style={styles.fill}>
-        <SafeAreaInsetsContext value={screenInsets}>
-          <ScreenContainer enabled hasTwoStates style={styles.fill}>
-            {state.routes.map(
-              ({ key }, index) =>
-                visitedIndexes.includes(index) && (
-                  <TabScreen key={key} isSelected={index === state.index}>
-                    {descriptors[key]?.render()}
-                  </TabScreen>
-                ),
-            )}
-          </ScreenContainer>
-        </SafeAreaInsetsContext>
-        <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
-      </View>
-    </NavigationContent>
+  return render(
+    <View style={styles.fill}>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <ScreenContainer enabled hasTwoStates style={styles.fill}>
+          {state.routes.map(
+            ({ key }, index) =>
+              visitedIndexes.includes(index) && (
+                <TabScreen key={key} isSelected={index === state.index}>
+                  {descriptors[key]?.render()}
+                </TabScreen>
+              ),
+          )}
+        </ScreenContainer>
+      </SafeAreaInsetsContext>
+      <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
+    </View>,
   );
 }
 
