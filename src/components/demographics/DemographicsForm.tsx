@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { AGE_BANDS, type AgeBand, type Demographics } from '../../domain/demographics';
 import { formatAgeBand, getCountryName, useLocale } from '../../i18n';
-import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { ChipGroup } from '../ChipGroup';
 import { ListGroup } from '../ListGroup';
