@@ -12,8 +12,14 @@ import { radii, useTheme } from '../theme';
 
 const PULSE_DURATION_MS = 800;
 
+interface SkeletonProps extends PropsWithChildren {
+  style?: StyleProp<ViewStyle>;
+  /** Lets a hardware keyboard scroll a list that has no rows yet. Pass false inside a control. */
+  isFocusable?: boolean;
+}
+
 /** Groups skeleton blocks into one pulsing element that screen readers announce as loading. */
-export function Skeleton({ style, children }: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+export function Skeleton({ style, isFocusable = true, children }: SkeletonProps) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
@@ -23,8 +29,7 @@ export function Skeleton({ style, children }: PropsWithChildren<{ style?: StyleP
   return (
     <Animated.View
       accessible
-      // Gives a hardware keyboard a focus target in a list that has no rows yet.
-      tabIndex={0}
+      tabIndex={isFocusable ? 0 : undefined}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[style, opacityStyle]}

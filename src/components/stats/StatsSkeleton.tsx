@@ -5,7 +5,7 @@ import { Skeleton, SkeletonBlock } from '../Skeleton';
 
 export function StatsSkeleton({ rowCount }: { rowCount: number }) {
   return (
-    <Skeleton style={styles.rows}>
+    <Skeleton isFocusable={false} style={styles.rows}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock width="60%" height={14} />
