@@ -5,13 +5,13 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
+import { SearchField } from '../../components/SearchField';
 import { TITLE_FILTERS, type TitleFilter } from '../../domain/titleFilters';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { selectConcepts, selectIsCurator, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { ContinueCard } from './ContinueCard';
 import { SyncBanner } from './SyncBanner';
-import { TitleSearchField } from './TitleSearchField';
 import { COLUMN_GAP } from './useGridLayout';
 
 interface HomeHeaderProps {
@@ -54,7 +54,11 @@ export function HomeHeader({
       <SyncBanner hasTitles={hasTitles} />
       {hasTitles && (
         <>
-          <TitleSearchField query={query} onChangeQuery={onChangeQuery} />
+          <SearchField
+            placeholder={t('home.searchPlaceholder')}
+            value={query}
+            onChangeText={onChangeQuery}
+          />
           <ChipGroup
             label={t('home.filterLabel')}
             overflow="scroll"
