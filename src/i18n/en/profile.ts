@@ -2,6 +2,7 @@ export const profile = {
   empty: 'Answer a dilemma to start your profile.',
   answerCount_one: 'From {{count, number}} answer',
   answerCount_other: 'From {{count, number}} answers',
+  incomplete: 'Some of your answers are missing until the catalog finishes downloading.',
   earlyReading: 'Early reading',
   forming: 'Taking shape',
   answersToUnlock_one: '{{count}} more answer reveals your archetype.',

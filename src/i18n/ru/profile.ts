@@ -7,6 +7,7 @@ export const profile: RussianMessages<typeof english> = {
   answerCount_few: 'По {{count, number}} ответам',
   answerCount_many: 'По {{count, number}} ответам',
   answerCount_other: 'По {{count, number}} ответам',
+  incomplete: 'Часть ваших ответов появится, когда каталог загрузится целиком.',
   earlyReading: 'Первый набросок',
   forming: 'Идут пробы',
   answersToUnlock_one: 'Ещё {{count}} ответ, и вы узнаете своё амплуа.',

@@ -3,6 +3,7 @@ import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Glow } from '../../components/Glow';
 import { SHARE_ICON } from '../../components/Icon';
@@ -15,6 +16,7 @@ import { listLeanings } from '../../domain/archetypes';
 import { AXES } from '../../domain/axes';
 import type { Profile } from '../../domain/profile';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { selectIsAwaitingCatalog, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { ArchetypeSummary } from './ArchetypeSummary';
 import { ProfileDetails } from './ProfileDetails';
@@ -22,6 +24,7 @@ import { ProfileDetails } from './ProfileDetails';
 export const ProfileContent = memo(function ProfileContent({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const isAwaitingCatalog = useAppSelector(selectIsAwaitingCatalog);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   const [strongestPole] = listLeanings(profile.scores);
@@ -38,6 +41,7 @@ export const ProfileContent = memo(function ProfileContent({ profile }: { profil
           onPress={() => navigation.navigate('ShareProfile')}
         />
       </LargeTitle>
+      {isAwaitingCatalog && <Banner icon="sync" message={t('profile.incomplete')} />}
       <ArchetypeSummary profile={profile} />
       <Card style={styles.bars}>
         {AXES.map((axis) => (

@@ -97,6 +97,27 @@ describe('votes that arrive before the catalog', () => {
     expect(screen.getByText('From 1 answer')).toBeOnTheScreen();
   });
 
+  async function renderIncompleteProfile() {
+    const app = await renderAnsweredApp(['dilemma-1-a']);
+    app.server.injectFault({ type: 'refuseConnection' }, { route: 'GET /catalog' });
+    const vote = { dilemmaId: 'dilemma-7', optionId: 'dilemma-7-a', answeredAt: new Date() };
+    app.getServerUser().votes.set(vote.dilemmaId, vote);
+    await openTab('Profile');
+    return app;
+  }
+
+  it('mark the profile as incomplete', async () => {
+    await renderIncompleteProfile();
+    expect(screen.getByText(/Some of your answers are missing/)).toBeOnTheScreen();
+  });
+
+  it('block an incomplete export', async () => {
+    const { device } = await renderIncompleteProfile();
+    await openTab('Settings');
+    await pressButton(/Export my answers/);
+    expect(device.mocks.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
+
   it('start a catalog sync for a dilemma that was published after the last one', async () => {
     const { server, getServerUser } = await renderAnsweredApp(['dilemma-1-a']);
     server.saveContent({ dilemmas: [buildDilemma({ id: 'dilemma-7' })] });

@@ -9,6 +9,7 @@ import { showErrorToast } from '../../components/Toast';
 import {
   deleteMyData,
   exportAnswers,
+  selectIsAwaitingCatalog,
   selectIsDeletionPending,
   useAppDispatch,
   useAppSelector,
@@ -19,9 +20,14 @@ export function DataSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isDeletionPending = useAppSelector(selectIsDeletionPending);
+  const isAwaitingCatalog = useAppSelector(selectIsAwaitingCatalog);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   function shareExport() {
+    if (isAwaitingCatalog) {
+      showErrorToast(t('profile.incomplete'));
+      return;
+    }
     dispatch(exportAnswers(t('settings.exportColumns', { returnObjects: true })))
       .unwrap()
       .catch(() => showErrorToast(t('errors.share')));

@@ -4,7 +4,12 @@ import { buildSnapshots, calculateProfile } from '../../domain/profile';
 import { isSpoilerCovered } from '../../domain/spoilers';
 import { compareTimestamps } from '../../domain/sync';
 import type { Vote } from '../../domain/votes';
-import { selectDilemma, selectDilemmasById, selectTitlesById } from '../catalog/catalogSelectors';
+import {
+  selectCatalogSync,
+  selectDilemma,
+  selectDilemmasById,
+  selectTitlesById,
+} from '../catalog/catalogSelectors';
 import type { RootState } from '../rootReducer';
 
 export interface CountedAnswer {
@@ -60,3 +65,15 @@ export const selectSnapshots = createSelector(
       dilemmas,
     ),
 );
+
+export const selectHasVoteWithoutDilemma = createSelector(
+  [(state: RootState) => state.votes, selectDilemmasById],
+  (votes, dilemmas) =>
+    Object.values(votes).some(
+      (vote) => vote.syncState === 'synced' && vote.optionId !== null && !dilemmas[vote.dilemmaId],
+    ),
+);
+
+/** True while the counted answers are incomplete, because votes arrived before their dilemmas. */
+export const selectIsAwaitingCatalog = (state: RootState) =>
+  selectHasVoteWithoutDilemma(state) && selectCatalogSync(state).status !== 'succeeded';
