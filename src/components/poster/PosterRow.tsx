@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useIsCompactLayout } from '../../theme';
 import { Icon } from '../Icon';
 import { Poster, type PosterSource } from './Poster';
 
@@ -14,16 +14,19 @@ interface PosterRowProps extends PropsWithChildren {
 
 /** The layout of a list row: a small poster, lines of text and a trailing accessory. */
 export function PosterRow({ title, posterWidth = 44, accessory, children }: PosterRowProps) {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.row}>
+    <View style={isCompact ? styles.column : styles.row}>
       <Poster title={title} width={posterWidth} />
-      <View style={styles.text}>{children}</View>
-      {accessory ?? <Icon name="chevron-right" size={20} color="textSecondary" />}
+      <View style={[styles.text, !isCompact && styles.fill]}>{children}</View>
+      {accessory ?? (!isCompact && <Icon name="chevron-right" size={20} color="textSecondary" />)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 1 },
+  column: { gap: spacing.sm },
+  text: { gap: 1 },
+  fill: { flex: 1 },
 });

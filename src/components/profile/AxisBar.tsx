@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AXIS_POLES, getPole, type Axis, type Pole } from '../../domain/axes';
 import { roundScore } from '../../domain/profile';
@@ -10,16 +10,21 @@ import { Touchable } from '../Touchable';
 import { AxisTrack } from './AxisTrack';
 import { getPoleNames } from './getPoleNames';
 
-/** Three labels share one line, which a larger multiplier would overflow. */
-const MAX_LABEL_SCALE = 1.3;
+/** The window width that the three labels of one line need at the default text size. */
+const MIN_WINDOW_WIDTH = 300;
+
+function useMaxLabelScale(): number {
+  return Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
+}
 
 function PoleLabel({ pole, isActive }: { pole: Pole; isActive: boolean }) {
   const { t } = useTranslation();
+  const maxLabelScale = useMaxLabelScale();
   return (
     <Text
       variant={isActive ? 'labelStrong' : 'label'}
       color={isActive ? pole : 'textSecondary'}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      maxFontSizeMultiplier={maxLabelScale}
     >
       {t(`common.poles.${pole}`)}
     </Text>
@@ -36,6 +41,7 @@ interface AxisBarProps {
 
 export function AxisBar({ axis, score, onPress, isAnimated = true }: AxisBarProps) {
   const { t } = useTranslation();
+  const maxLabelScale = useMaxLabelScale();
   const roundedScore = roundScore(score);
   const label = t('profile.axisScore', { ...getPoleNames(t, axis), score: formatScore(score) });
   const content = (
@@ -44,7 +50,7 @@ export function AxisBar({ axis, score, onPress, isAnimated = true }: AxisBarProp
         <PoleLabel pole={AXIS_POLES[axis].negative} isActive={roundedScore < 0} />
         <Text
           variant="labelStrong"
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={maxLabelScale}
           isCentered
           style={StyleSheet.absoluteFill}
         >

@@ -35,7 +35,12 @@ export const TitleCard = memo(function TitleCard({ title, posterWidth }: TitleCa
       <Poster title={title} width={posterWidth} />
       <ProgressSegments completedCount={progress.answeredCount} totalCount={progress.totalCount} />
       <View>
-        <ContentText value={name} variant="captionStrong" numberOfLines={2} />
+        <ContentText
+          value={name}
+          variant="captionStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        />
         <View style={styles.details}>
           <Text variant="caption" color="textSecondary">
             {`${title.year} · ${type}`}
