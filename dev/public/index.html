@@ -29,6 +29,11 @@
       textarea {
         field-sizing: content;
       }
+      /* As on a phone, a hidden screen keeps its layout, which FlashList needs to virtualize. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root:has(> iframe) {
         background: #262320;
       }
