@@ -56,7 +56,7 @@ export async function renderApp(options?: TestAppOptions) {
 
   const { adapters, config } = services;
   const App = createApp({ adapters, config, httpAdapter, Gradient: View });
-  const { rerender, unmount } = render(<App />);
+  const { rerender, unmount } = render(<App />, { wrapper: View });
   unmountRenderedApp = () => {
     isRunning = false;
     unmount();

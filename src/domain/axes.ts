@@ -16,7 +16,7 @@ export interface AxisWeights {
   wTruthMercy: number;
 }
 
-export const WEIGHT_FIELDS = {
+const WEIGHT_FIELDS = {
   pragIdeal: 'wPragIdeal',
   indColl: 'wIndColl',
   truthMercy: 'wTruthMercy',

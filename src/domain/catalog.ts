@@ -76,3 +76,10 @@ export function findOption(
 ): DilemmaOption | undefined {
   return dilemma?.options.find((option) => option.id === optionId);
 }
+
+type OrderedRecord = Pick<Dilemma, 'id' | 'order'>;
+
+/** The order of a title's dilemmas. The id makes equal `order` values sort alike everywhere. */
+export function compareDilemmas(left: OrderedRecord, right: OrderedRecord): number {
+  return left.order - right.order || (left.id < right.id ? -1 : 1);
+}

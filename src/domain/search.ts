@@ -1,4 +1,4 @@
-export interface SearchEntry<Item> {
+interface SearchEntry<Item> {
   item: Item;
   keys: string[];
 }

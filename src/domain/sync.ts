@@ -1,5 +1,5 @@
 export const SYNC_STATES = ['pending', 'synced', 'failed'] as const;
-export type SyncState = (typeof SYNC_STATES)[number];
+type SyncState = (typeof SYNC_STATES)[number];
 
 export interface SyncStatus {
   syncState: SyncState;

@@ -1,3 +1,4 @@
+import { compareDilemmas } from '../catalog';
 import { createSearchIndex } from '../search';
 import {
   isDilemma,
@@ -48,9 +49,8 @@ export function listDilemmaRows(
   dilemmas: readonly CuratorDilemma[],
   drafts: EditorDrafts['dilemmas'],
 ): ContentRow<CuratorDilemma>[] {
-  return listRows(dilemmas, drafts, toLocalDilemma).sort(
-    ({ content: left }, { content: right }) =>
-      left.order - right.order || (left.id < right.id ? -1 : 1),
+  return listRows(dilemmas, drafts, toLocalDilemma).sort((left, right) =>
+    compareDilemmas(left.content, right.content),
   );
 }
 

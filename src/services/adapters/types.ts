@@ -33,7 +33,7 @@ export interface DeepLinks {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** Returns lowercase ISO 639-1 codes in order of preference. */
   getLanguageCodes(): string[];
 }
@@ -48,7 +48,7 @@ export interface Haptics {
   playConfirmation(): void;
 }
 
-export interface UuidGenerator {
+interface UuidGenerator {
   createUuid(): string;
 }
 
@@ -65,7 +65,7 @@ export interface ImagePicker {
   createFormData(fieldName: string, image: PickedImage): Promise<FormData>;
 }
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

@@ -7,7 +7,7 @@ import type { DocumentStorage } from '../storage/documentStorage';
 import { createCatalogRepository } from './catalogRepository';
 
 /** The state of the latest sync since launch. */
-export interface CatalogSync {
+interface CatalogSync {
   status: 'idle' | 'syncing' | 'succeeded' | 'failed';
   failure: Failure | null;
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { Dilemma } from '../../domain/catalog';
+import { compareDilemmas, type Dilemma } from '../../domain/catalog';
 import type { RootState } from '../rootReducer';
 
 const NO_DILEMMAS: Dilemma[] = [];
@@ -32,9 +32,7 @@ export const selectPublishedDilemmasByTitleId = createSelector(
       }
     }
     for (const titleDilemmas of Object.values(dilemmasByTitleId)) {
-      titleDilemmas.sort(
-        (left, right) => left.order - right.order || (left.id < right.id ? -1 : 1),
-      );
+      titleDilemmas.sort(compareDilemmas);
     }
     return dilemmasByTitleId;
   },

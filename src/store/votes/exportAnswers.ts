@@ -10,7 +10,7 @@ import { selectCountedAnswers, type CountedAnswer } from './votesSelectors';
 const COLUMNS = ['answeredAt', 'title', 'year', 'dilemma', 'answer', ...AXES] as const;
 type Column = (typeof COLUMNS)[number];
 
-export type ExportHeaders = Record<Column, string>;
+type ExportHeaders = Record<Column, string>;
 
 function createRow({ vote, option, dilemma, title }: CountedAnswer, locale: Locale) {
   const cells: Record<Column, string | number> = {

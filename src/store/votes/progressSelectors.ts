@@ -4,7 +4,7 @@ import type { RootState } from '../rootReducer';
 import { selectChosenOption, selectCountedAnswers } from './votesSelectors';
 
 /** Counts published dilemmas only. */
-export interface TitleProgress {
+interface TitleProgress {
   answeredCount: number;
   totalCount: number;
 }
