@@ -13,8 +13,6 @@ import { votesChanged } from './votes/votesSlice';
 /** The development-only checks would traverse thousands of records on every action. */
 const LARGE_STATE_PATHS = ['catalog', 'votes'];
 
-export type AppStore = ReturnType<typeof createStore>;
-
 export function createStore(services: Services) {
   const store = configureStore({
     reducer: rootReducer,

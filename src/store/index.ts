@@ -1,5 +1,4 @@
 export type { OutboxItem } from '../services/outbox/outboxItems';
-export type { SessionPhase } from '../services/storage/sessionRepository';
 export {
   selectDemographics,
   selectEmail,

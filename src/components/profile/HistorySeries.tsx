@@ -1,5 +1,5 @@
 import { memo, useId } from 'react';
-import Svg, { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, ClipPath, Defs, G, Line, Path } from 'react-native-svg';
 
 import { AXIS_POLES, getPole, type Axis } from '../../domain/axes';
 import { MAX_SCORE } from '../../domain/profile';
@@ -39,7 +39,7 @@ export const HistorySeries = memo(function HistorySeries({
       <Defs>
         {halves.map(({ pole, y }) => (
           <ClipPath key={pole} id={clipId + pole}>
-            <Rect y={y} width={width} height={PLOT_HEIGHT / 2} />
+            <Path d={`M0 ${y}h${width}v${PLOT_HEIGHT / 2}H0z`} />
           </ClipPath>
         ))}
       </Defs>

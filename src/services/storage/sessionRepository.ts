@@ -43,7 +43,6 @@ const sessionSchema = v.object({
 });
 
 export type Session = v.InferOutput<typeof sessionSchema>;
-export type SessionPhase = Session['phase'];
 export type SessionRepository = ReturnType<typeof createSessionRepository>;
 
 export const INITIAL_SESSION: Session = v.parse(sessionSchema, {});
