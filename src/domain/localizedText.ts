@@ -9,14 +9,18 @@ export interface LocalizedText {
   fallbackLocale: Locale | null;
 }
 
+function clearBlankText(text: string): string {
+  return text.trim() === '' ? '' : text;
+}
+
 export function localizeField<Field extends string>(
   record: Bilingual<NoInfer<Field>>,
   field: Field,
   locale: Locale,
 ): LocalizedText {
   const texts: Record<Locale, string> = {
-    en: record[`${field}En`].trim(),
-    ru: record[`${field}Ru`].trim(),
+    en: clearBlankText(record[`${field}En`]),
+    ru: clearBlankText(record[`${field}Ru`]),
   };
   const otherLocale = locale === 'en' ? 'ru' : 'en';
   return texts[locale] === '' && texts[otherLocale] !== ''
