@@ -3,3 +3,4 @@ export { createI18n } from './createI18n';
 export { describeErrorCode, describeFailure } from './describeFailure';
 export { formatAgeBand, formatDate, formatScore, getOptionLetter } from './format';
 export { useLocale, useLocalizeField } from './hooks';
+export { resolveHeading } from './resolveHeading';

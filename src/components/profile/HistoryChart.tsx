@@ -123,7 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: spacing.md,
     bottom: spacing.md,
-    left: spacing.xs,
+    left: spacing.xl,
     justifyContent: 'space-between',
   },
   cursor: {

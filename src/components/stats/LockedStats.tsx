@@ -26,7 +26,7 @@ export function LockedStats({ total }: { total: number }) {
     <>
       <View style={styles.row}>
         <Icon name="lock-outline" size={20} color="textSecondary" />
-        <Text variant="bodyStrong" style={styles.text}>
+        <Text variant="labelStrong" style={styles.text}>
           {t('stats.locked', { threshold: UNLOCK_VOTE_COUNT, total })}
         </Text>
       </View>

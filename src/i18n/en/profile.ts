@@ -29,7 +29,7 @@ export const profile = {
     individual: 'put the person first',
     collective: 'think of the common good',
     truth: 'want the truth told',
-    mercy: 'would sooner spare than judge',
+    mercy: 'are ready to forgive',
   },
   axisScore: '{{negative}}–{{positive}}: {{score}}',
   axisHint: 'Tap an axis to see the answers behind it.',

@@ -36,7 +36,7 @@ export const profile: RussianMessages<typeof english> = {
     individual: 'ставите человека на первое место',
     collective: 'думаете об общем благе',
     truth: 'не боитесь горькой правды',
-    mercy: 'скорее пощадите, чем осудите',
+    mercy: 'умеете прощать',
   },
   axisScore: '{{negative}} — {{positive}}: {{score}}',
   axisHint: 'Нажмите на шкалу, чтобы увидеть, из чего она сложилась.',

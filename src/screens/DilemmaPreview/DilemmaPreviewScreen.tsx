@@ -15,7 +15,7 @@ import { MAX_PINNED_FONT_SCALE, Text } from '../../components/Text';
 import { findOption, type Dilemma } from '../../domain/catalog';
 import { localizeField } from '../../domain/localizedText';
 import { listOptionDirections } from '../../domain/optionDirections';
-import { createI18n, useLocale } from '../../i18n';
+import { createI18n, useLocale, resolveHeading } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { OutcomeCard } from '../Result/OutcomeCard';
@@ -30,10 +30,7 @@ function PlayerView({ dilemma }: { dilemma: Dilemma }) {
   const heading = localizeField(dilemma, 'heading', locale);
   return (
     <>
-      <Scene
-        dilemma={dilemma}
-        heading={{ ...heading, text: heading.text || t('dilemma.unnumberedHeading') }}
-      />
+      <Scene dilemma={dilemma} heading={resolveHeading(t, heading)} />
       <OptionList options={dilemma.options} selectedOptionId={optionId} onSelect={setOptionId} />
       {option && (
         <View style={styles.result}>

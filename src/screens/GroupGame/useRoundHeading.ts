@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { GroupGame, Round } from '../../domain/groupGame';
 import type { LocalizedText } from '../../domain/localizedText';
-import { useLocalizeField } from '../../i18n';
+import { resolveHeading, useLocalizeField } from '../../i18n';
 
 /** Returns the dilemma's heading or, when it has none, its number within the game. */
 export function useRoundHeading(game: GroupGame, round: Round): LocalizedText {
   const { t } = useTranslation();
   const heading = useLocalizeField()(round.dilemma, 'heading');
-  const number = game.rounds.indexOf(round) + 1;
-  return { ...heading, text: heading.text || t('dilemma.numberedHeading', { number }) };
+  return resolveHeading(t, heading, game.rounds.indexOf(round));
 }

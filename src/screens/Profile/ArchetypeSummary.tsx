@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Emblem } from '../../components/profile/Emblem';
+import { getProfileName } from '../../components/profile/getProfileName';
 import { ProgressSegments } from '../../components/ProgressSegments';
 import { Text } from '../../components/Text';
-import {
-  getArchetype,
-  listLeanings,
-  STABLE_ANSWER_COUNT,
-  UNLOCK_ANSWER_COUNT,
-} from '../../domain/archetypes';
+import { listLeanings, STABLE_ANSWER_COUNT, UNLOCK_ANSWER_COUNT } from '../../domain/archetypes';
 import type { AxisValues } from '../../domain/axes';
 import type { Profile } from '../../domain/profile';
-import { spacing, useIsCompactLayout } from '../../theme';
+import { spacing, useIsCompactLayout, useIsNarrowLayout } from '../../theme';
 
 function describeLeanings(t: TFunction, scores: AxisValues): string {
   const clauses = listLeanings(scores).map((pole) => t(`profile.leanings.${pole}`));
@@ -29,6 +25,7 @@ function describeLeanings(t: TFunction, scores: AxisValues): string {
 export function ArchetypeSummary({ profile: { scores, answerCount } }: { profile: Profile }) {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
+  const emblemSize = useIsNarrowLayout() ? 80 : 108;
   const isUnlocked = answerCount >= UNLOCK_ANSWER_COUNT;
   const isEarlyReading = isUnlocked && answerCount < STABLE_ANSWER_COUNT;
   return (
@@ -40,7 +37,7 @@ export function ArchetypeSummary({ profile: { scores, answerCount } }: { profile
       <View style={!isCompact && styles.row}>
         <View style={[styles.text, !isCompact && styles.fill]}>
           <Text role="heading" variant="displayItalic">
-            {isUnlocked ? t(`profile.archetypes.${getArchetype(scores)}`) : t('profile.forming')}
+            {getProfileName(t, { scores, answerCount })}
           </Text>
           {!isUnlocked && (
             <ProgressSegments completedCount={answerCount} totalCount={UNLOCK_ANSWER_COUNT} />
@@ -51,7 +48,7 @@ export function ArchetypeSummary({ profile: { scores, answerCount } }: { profile
               : t('profile.answersToUnlock', { count: UNLOCK_ANSWER_COUNT - answerCount })}
           </Text>
         </View>
-        <Emblem scores={scores} size={108} />
+        <Emblem scores={scores} size={emblemSize} />
       </View>
     </View>
   );
@@ -59,6 +56,6 @@ export function ArchetypeSummary({ profile: { scores, answerCount } }: { profile
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  text: { gap: spacing.xs, paddingVertical: spacing.xs },
+  text: { gap: spacing.sm, paddingVertical: spacing.xs },
   fill: { flex: 1 },
 });

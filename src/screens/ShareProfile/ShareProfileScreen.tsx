@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Glow } from '../../components/Glow';
 import { AxisBar } from '../../components/profile/AxisBar';
 import { Emblem } from '../../components/profile/Emblem';
+import { getProfileName } from '../../components/profile/getProfileName';
 import { Text } from '../../components/Text';
-import { getArchetype, listLeanings, UNLOCK_ANSWER_COUNT } from '../../domain/archetypes';
+import { listLeanings, UNLOCK_ANSWER_COUNT } from '../../domain/archetypes';
 import { AXES } from '../../domain/axes';
 import { selectCountedAnswers, selectProfile, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
@@ -30,7 +31,7 @@ export function ShareProfileScreen() {
             {t(hasArchetype ? 'profile.share.intro' : 'profile.share.introForming')}
           </Text>
           <Text variant="displayItalic" isCentered style={styles.archetype}>
-            {hasArchetype ? t(`profile.archetypes.${getArchetype(scores)}`) : t('profile.forming')}
+            {getProfileName(t, { scores, answerCount })}
           </Text>
         </View>
         <View style={styles.bars}>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Dilemma } from '../../domain/catalog';
 import type { LocalizedText } from '../../domain/localizedText';
-import { useLocalizeField } from '../../i18n';
+import { resolveHeading, useLocalizeField } from '../../i18n';
 import { selectTitleDilemmas, useAppSelector } from '../../store';
 
 /** Returns the dilemma's heading or, when it has none, its number within the title. */
@@ -12,12 +12,5 @@ export function useDilemmaHeading(dilemma: Dilemma): LocalizedText {
   const index = useAppSelector((state) =>
     selectTitleDilemmas(state, dilemma.titleId).findIndex(({ id }) => id === dilemma.id),
   );
-  if (heading.text !== '') {
-    return heading;
-  }
-  const text =
-    index < 0
-      ? t('dilemma.unnumberedHeading')
-      : t('dilemma.numberedHeading', { number: index + 1 });
-  return { text, fallbackLocale: null };
+  return resolveHeading(t, heading, index);
 }

@@ -89,7 +89,7 @@ export function createAccountService(options: AccountServiceOptions) {
       await scheduleClear();
       await revokeToken(tokens.getRefreshToken());
     });
-    await outbox.flush();
+    await outbox.flushTasks();
   }
 
   async function deleteAccount() {
@@ -99,12 +99,12 @@ export function createAccountService(options: AccountServiceOptions) {
       transport.assertOnline();
       return session.updateSession(() => ({ isDeletionPending: true }));
     });
-    await outbox.flush();
+    await outbox.flushTasks();
   }
 
   async function discardLocalData() {
     await runExclusive(scheduleClear);
-    await outbox.flush();
+    await outbox.flushTasks();
   }
 
   async function keepLocalData() {

@@ -25,7 +25,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 /** Stores the user's changes, then sends them and all other account traffic in the background. */
 export function createOutbox(options: OutboxOptions) {
   const { api, session, votes, demographics, localAccount, remoteAccount } = options;
-  const { state, flush, startFlush } = createTaskRunner(getNextTask, options.accountMutex);
+  const { state, flushTasks, startFlush } = createTaskRunner(getNextTask, options.accountMutex);
   let isDownloadRequested = false;
 
   function findPendingItem() {
@@ -103,18 +103,18 @@ export function createOutbox(options: OutboxOptions) {
   /** Uploads the pending items, then downloads the account and its votes. */
   function refreshAccount() {
     isDownloadRequested = true;
-    return flush();
+    return flushTasks();
   }
 
   /** Resolves once the account exists and no item is pending. */
   async function uploadPendingItems() {
-    if (!session.state.getValue().user || findPendingItem()) await flush();
+    if (!session.state.getValue().user || findPendingItem()) await flushTasks();
   }
 
   return {
     state,
     votes: votes.state,
-    flush,
+    flushTasks,
     startFlush,
     enqueueVote,
     enqueueDemographics,

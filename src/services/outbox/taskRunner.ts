@@ -63,7 +63,7 @@ export function createTaskRunner(getNextTask: () => Task | null, mutex: Mutex) {
   }
 
   /** Runs all tasks now, ignoring the backoff. Rejects with the failure that stopped the run. */
-  function flush(): Promise<void> {
+  function flushTasks(): Promise<void> {
     if (activeFlush) return activeFlush;
     clearTimeout(retryTimer);
     activeFlush = runTasks();
@@ -73,8 +73,8 @@ export function createTaskRunner(getNextTask: () => Task | null, mutex: Mutex) {
 
   /** Flushes in the background. A failure is reported through `state`. */
   function startFlush() {
-    flush().catch(() => undefined);
+    flushTasks().catch(() => undefined);
   }
 
-  return { state, flush, startFlush };
+  return { state, flushTasks, startFlush };
 }

@@ -17,7 +17,7 @@ interface SavePromptSheetProps {
 /** One sheet serves both prompts, because iOS cannot present a modal while another is closing. */
 export function SavePromptSheet({ prompt, isSaving, onLoadLatest, onClose }: SavePromptSheetProps) {
   const { t } = useTranslation();
-  const { type, latest, confirm } = prompt;
+  const { type, latest, onConfirm } = prompt;
   const isConflict = type === 'conflict';
   const title = isConflict
     ? t('curator.prompts.conflict.title')
@@ -29,7 +29,7 @@ export function SavePromptSheet({ prompt, isSaving, onLoadLatest, onClose }: Sav
         <Button
           label={t(`curator.prompts.${type}.confirm`)}
           isLoading={isSaving}
-          onPress={confirm}
+          onPress={onConfirm}
         />
         <Button
           label={t(isConflict ? 'curator.prompts.conflict.loadLatest' : 'common.cancel')}

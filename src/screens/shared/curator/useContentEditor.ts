@@ -43,7 +43,7 @@ export interface SaveIntent {
 export interface SavePrompt<Content = CuratorContent> {
   type: 'votes' | 'conflict';
   latest: Content;
-  confirm: () => void;
+  onConfirm: () => void;
 }
 
 async function unwrapResult<Data>(result: MutationResult<Data>): Promise<Data> {
@@ -130,8 +130,9 @@ export function useContentEditor<Values extends FieldValues, Content extends Cur
     } catch (error) {
       if (!hasErrorCode(toFailure(error), 'staleVersion')) throw error;
       const latest = await unwrapResult(reloadContent(id));
-      const confirm = () => void runStep(intent, () => sendValues(values, intent, latest.version));
-      return { type: 'conflict', latest, confirm };
+      const onConfirm = () =>
+        void runStep(intent, () => sendValues(values, intent, latest.version));
+      return { type: 'conflict', latest, onConfirm };
     }
     const attachmentErrors = (await saveAttachments?.(values, form)) ?? [];
     if (attachmentErrors.length > 0) {
@@ -159,7 +160,7 @@ export function useContentEditor<Values extends FieldValues, Content extends Cur
       // Votes may have arrived since the form was opened.
       const latest = await unwrapResult(reloadContent(id));
       if (latest.voteCount > 0) {
-        return { type: 'votes', latest, confirm: () => void runStep(intent, sendRequest) };
+        return { type: 'votes', latest, onConfirm: () => void runStep(intent, sendRequest) };
       }
     }
     return sendRequest();
