@@ -58,3 +58,10 @@ export function listTexts(pattern: RegExp): string[] {
     .sort((left, right) => getCellIndex(left) - getCellIndex(right))
     .map(({ children }) => children.filter((child) => typeof child === 'string').join(''));
 }
+
+/** The titles of the default test catalog, in Home's order. */
+export const ALL_TITLE_NAMES = ['Name of title-1', 'Name of title-2', 'Name of title-3'];
+
+export function listTitleNames(): string[] {
+  return listTexts(/^Name of title/);
+}
