@@ -3,11 +3,9 @@ import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { LogController, type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
-import helmet from 'helmet';
-import { constants } from 'node:zlib';
 import type { Logger } from 'pino';
 import { AppModule } from './app.module.js';
-import { CONTENT_ENCODINGS } from './catalog/full-sync-cache.js';
+import { CONTENT_ENCODINGS, FAST_BROTLI_OPTIONS } from './compression/content-encoding.js';
 import { ApiError } from './errors/api-error.js';
 import { sendError } from './errors/api-exception.filter.js';
 import { logResponse, NestLogger } from './logging/logger.js';
@@ -18,19 +16,19 @@ const MAX_JSON_BYTES = 100 * 1024;
 const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
-// Built once: the Fastify plugin for helmet builds the middleware again for every request.
-const helmetMiddleware = helmet({
+/** The API serves only JSON and images, so it sends no header that applies only to HTML. */
+const DEFAULT_HEADERS = {
+  // Keeps private data out of a phone's HTTP cache. A cacheable route overrides it.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
   // Clients on other origins display the posters.
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-});
+  'cross-origin-resource-policy': 'cross-origin',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
-function setSecurityHeaders(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  helmetMiddleware(request.raw, reply.raw, done);
-}
-
-/** Keeps private data out of a phone's HTTP cache. A cacheable route overrides the header. */
-function disableCaching(_request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  reply.header('cache-control', 'no-store');
+function setDefaultHeaders(_request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  reply.headers(DEFAULT_HEADERS);
   done();
 }
 
@@ -63,8 +61,7 @@ export async function createApp(
     },
   });
   const fastify = adapter.getInstance();
-  fastify.addHook('onRequest', setSecurityHeaders);
-  fastify.addHook('onRequest', disableCaching);
+  fastify.addHook('onRequest', setDefaultHeaders);
   fastify.addHook('onRequest', ignoreContentTypeWithoutBody);
   fastify.addHook('onResponse', logResponse);
   // With `bodyParser: false` below, only Fastify's JSON parser and multipart remain.
@@ -75,17 +72,18 @@ export async function createApp(
     adapter,
     { logger: new NestLogger(logger), bodyParser: false, abortOnError: false },
   );
-  app.enableCors({
-    origin: settings.CORS_ORIGINS,
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    exposedHeaders: ['retry-after'],
-    maxAge: 7200,
-  });
+  if (settings.CORS_ORIGINS.length > 0) {
+    app.enableCors({
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
+      exposedHeaders: ['retry-after'],
+      maxAge: 7200,
+    });
+  }
   await app.register(compress, {
     encodings: [...CONTENT_ENCODINGS],
     globalDecompression: false,
-    // Twice as fast as the default quality, and as small for statistics.
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    brotliOptions: FAST_BROTLI_OPTIONS,
     syncThreshold: MAX_SYNCHRONOUS_COMPRESSION_BYTES,
   });
   await app.register(multipart);

@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
+import type { ContentEncoding } from '../compression/content-encoding.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { formatCursor, parseCursor } from './catalog-cursor.js';
 import { toCatalogDilemma, toCatalogTitle } from './catalog-responses.js';
 import type { CatalogPage } from './catalog.schemas.js';
-import { type ContentEncoding, FullSyncCache } from './full-sync-cache.js';
+import { FullSyncCache } from './full-sync-cache.js';
 import { listConcepts } from './repositories/concepts.repository.js';
 import { listNonDraftDilemmas } from './repositories/dilemmas.repository.js';
 import { readSnapshot } from './repositories/read-snapshot.js';

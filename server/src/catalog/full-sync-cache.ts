@@ -1,10 +1,7 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import type { ContentEncoding } from '../compression/content-encoding.js';
 import type { CatalogPage } from './catalog.schemas.js';
-
-/** In order of preference. */
-export const CONTENT_ENCODINGS = ['br', 'gzip'] as const;
-export type ContentEncoding = (typeof CONTENT_ENCODINGS)[number];
 
 type CompressedPage = Record<ContentEncoding, Buffer>;
 

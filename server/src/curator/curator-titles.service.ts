@@ -15,7 +15,6 @@ import { findTitle, listTitles, type Title } from '../catalog/repositories/title
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { ApiError } from '../errors/api-error.js';
-import { renderPoster } from '../posters/render-poster.js';
 import { assertIdUnused } from './assert-id-unused.js';
 import type { CreateTitleRequest, CuratorTitle, UpdateTitleRequest } from './curator.schemas.js';
 import { generateSlug } from './generate-slug.js';
@@ -58,6 +57,8 @@ export class CuratorTitlesService {
 
   /** A null `image` removes the poster. */
   async setPoster(id: string, image: Buffer | null): Promise<CuratorTitle> {
+    // Loaded on first use, because libvips takes about 20 MB and uploads are rare.
+    const { renderPoster } = await import('../posters/render-poster.js');
     // Rendering is slow, so it happens before the revision lock is taken.
     const poster = image && (await renderPoster(image));
     return CatalogEdit.run(this.database, async (edit) => {

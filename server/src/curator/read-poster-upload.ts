@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { createFieldError } from '../catalog/editing/content-changes.js';
 import { ApiError } from '../errors/api-error.js';
-import { MAX_POSTER_BYTES } from '../posters/render-poster.js';
+import { MAX_POSTER_BYTES } from '../posters/poster-limits.js';
 
 // The plugin's own size error is not thrown when a chunk ends exactly at the limit, so the
 // `truncated` flag is read instead.

@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 import sharp, { type Metadata } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { ApiError } from '../errors/api-error.js';
+import { MAX_POSTER_BYTES, MAX_POSTER_PIXELS } from './poster-limits.js';
 import type { Poster } from './posters.repository.js';
 
-export const MAX_POSTER_BYTES = 10 * 1024 * 1024;
-const MAX_POSTER_PIXELS = 50_000_000;
 const LARGE_SIZE = { width: 600, height: 900 };
 const GRID_SIZE = { width: 330, height: 495 };
 const THUMBHASH_SIZE = { width: 32, height: 48 };

@@ -16,9 +16,11 @@ function getFieldErrorCode(issue: z.core.$ZodRawIssue): string {
  * A message that the schema sets itself becomes the field error's `code`.
  */
 export class ValidationPipe implements PipeTransform {
+  private readonly compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
   transform(value: unknown, { schema, data: parameterName, type }: ArgumentMetadata): unknown {
     if (!(schema instanceof z.ZodType)) return value;
-    const result = schema.safeParse(value, { error: getFieldErrorCode });
+    const result = this.compileSchema(schema).safeParse(value, { error: getFieldErrorCode });
     if (result.success) return result.data;
 
     const fieldErrors = result.error.issues.slice(0, MAX_FIELD_ERROR_COUNT).map((issue) => ({
@@ -27,5 +29,11 @@ export class ValidationPipe implements PipeTransform {
     }));
     const fieldNames = [...new Set(fieldErrors.map(({ field }) => field))].join(', ');
     throw new ApiError('validationFailed', `Invalid fields: ${fieldNames}.`, fieldErrors);
+  }
+
+  private compileSchema(schema: z.ZodType): z.ZodType {
+    const compiledSchema = this.compiledSchemas.get(schema) ?? z.compile(schema);
+    this.compiledSchemas.set(schema, compiledSchema);
+    return compiledSchema;
   }
 }

@@ -1,10 +1,10 @@
-import { JwtService } from '@nestjs/jwt';
+import { createDecoder, createSigner } from 'fast-jwt';
 import { describe, expect, it } from 'vitest';
 import { refreshTokens } from '../../src/database/schema/index.js';
 import { TEST_ENVIRONMENT, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
-const jwtService = new JwtService({ secret: TEST_ENVIRONMENT.JWT_SECRET });
+const key = TEST_ENVIRONMENT.JWT_SECRET;
 
 async function signUp(locale = 'en') {
   const { body } = await server.publicClient.post('/auth/anonymous', { locale });
@@ -44,15 +44,15 @@ describe('anonymous sign-up', () => {
 
 describe('access token', () => {
   it('lasts 15 minutes', async () => {
-    const { exp, iat } = jwtService.decode((await signUp()).accessToken);
+    const { exp, iat } = createDecoder()((await signUp()).accessToken);
 
     expect(exp - iat).toBe(15 * 60);
   });
 
   it.each([
-    ['expired', (sub) => jwtService.sign({ sub }, { expiresIn: -1 })],
-    ['signed with another secret', (sub) => jwtService.sign({ sub }, { secret: 'another' })],
-    ['unsigned', (sub) => jwtService.sign({ sub }, { algorithm: 'none' })],
+    ['expired', (sub) => createSigner({ key })({ sub, exp: Math.floor(Date.now() / 1000) - 1 })],
+    ['signed with another secret', (sub) => createSigner({ key: 'another' })({ sub })],
+    ['unsigned', (sub) => createSigner({ algorithm: 'none' })({ sub })],
     ['malformed', (sub) => sub],
   ])('is rejected when it is %s', async (_description, createToken) => {
     const user = await server.createUser();
