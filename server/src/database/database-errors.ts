@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 export const SQL_STATES = {
+  cardinalityViolation: '21000',
   foreignKeyViolation: '23503',
   undefinedTable: '42P01',
   lockTimeout: '55P03',

@@ -24,9 +24,9 @@ export class VotesController {
   putVote(
     @CurrentUserId() userId: string,
     @Param('dilemmaId', { schema: idSchema }) dilemmaId: string,
-    @Body({ schema: voteRequestSchema }) body: VoteRequest,
+    @Body({ schema: voteRequestSchema }) { optionId, answeredAt }: VoteRequest,
   ): Promise<Vote> {
-    return this.service.writeVote({ ...body, userId, dilemmaId });
+    return this.service.writeVote({ userId, dilemmaId, optionId, answeredAt });
   }
 
   @Delete('votes/:dilemmaId')
@@ -35,9 +35,9 @@ export class VotesController {
   deleteVote(
     @CurrentUserId() userId: string,
     @Param('dilemmaId', { schema: idSchema }) dilemmaId: string,
-    @Query({ schema: deleteVoteQuerySchema }) query: DeleteVoteQuery,
+    @Query({ schema: deleteVoteQuerySchema }) { answeredAt }: DeleteVoteQuery,
   ): Promise<Vote> {
-    return this.service.writeVote({ ...query, userId, dilemmaId, optionId: null });
+    return this.service.writeVote({ userId, dilemmaId, optionId: null, answeredAt });
   }
 
   @Get('me/votes')

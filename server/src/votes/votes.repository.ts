@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { createBatchLoader } from '../database/create-batch-loader.js';
+import { getSqlState, SQL_STATES } from '../database/database-errors.js';
 import type { Database, Transaction } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { dilemmas, users, votes } from '../database/schema/index.js';
@@ -19,10 +21,21 @@ const VOTE_COLUMNS = {
   answeredAt: votes.answeredAt,
 };
 
+/** A second write of the same vote, or an option that was removed during the statement. */
+function isCausedByOneWrite(error: unknown): boolean {
+  const sqlState = getSqlState(error);
+  return (
+    sqlState === SQL_STATES.cardinalityViolation || sqlState === SQL_STATES.foreignKeyViolation
+  );
+}
+
 @Injectable()
 export class VotesRepository {
   private readonly voteStatement;
   private readonly findVotesStatement;
+  private readonly voteWriter = createBatchLoader((writes: readonly VoteWrite[]) =>
+    this.writeVotes(writes),
+  );
 
   constructor(@InjectDatabase() database: Database) {
     this.voteStatement = prepareVoteStatement(database);
@@ -35,9 +48,25 @@ export class VotesRepository {
       .prepare('find_votes');
   }
 
+  /** Concurrent writes share one statement and one commit. Resolves after that commit. */
   async writeVote(write: VoteWrite) {
-    const [row] = await this.voteStatement.execute({ answeredAt: null, ...write });
-    return row;
+    try {
+      return await this.voteWriter.load(write);
+    } catch (error) {
+      if (!isCausedByOneWrite(error)) throw error;
+      // The batch was rolled back, and each of its writes is repeated on its own.
+      const [row] = await this.writeVotes([write]);
+      return row;
+    }
+  }
+
+  private writeVotes(writes: readonly VoteWrite[]) {
+    return this.voteStatement.execute({
+      userIds: writes.map((write) => write.userId),
+      dilemmaIds: writes.map((write) => write.dilemmaId),
+      optionIds: writes.map((write) => write.optionId),
+      answerTimes: writes.map((write) => write.answeredAt?.toISOString()),
+    });
   }
 
   /** Returns undefined if the user does not exist. */

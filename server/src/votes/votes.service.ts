@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { getSqlState, SQL_STATES } from '../database/database-errors.js';
 import type { Transaction } from '../database/database.js';
 import type { User } from '../database/schema/index.js';
 import { ApiError, UserNotFoundError } from '../errors/api-error.js';
@@ -9,12 +8,6 @@ import { VotesRepository, type VoteWrite } from './votes.repository.js';
 import { mergeVotes } from './votes.rules.js';
 import type { Vote } from './votes.schemas.js';
 
-function createInvalidOptionError(dilemmaId: string): ApiError {
-  return new ApiError('optionInvalid', `optionId is not an option of dilemma ${dilemmaId}.`, [
-    { field: 'optionId', code: 'invalid' },
-  ]);
-}
-
 /** Keeps votes and tallies consistent. Methods that take a transaction need their users locked. */
 @Injectable()
 export class VotesService {
@@ -22,17 +15,16 @@ export class VotesService {
 
   /** Returns the stored vote, which is a newer one if `write` was ignored. */
   async writeVote(write: VoteWrite): Promise<Vote> {
-    const row = await this.repository.writeVote(write).catch((error: unknown) => {
-      // A curator removed the option while the statement waited for the dilemma's lock.
-      const isOptionRemoved = getSqlState(error) === SQL_STATES.foreignKeyViolation;
-      throw isOptionRemoved ? createInvalidOptionError(write.dilemmaId) : error;
-    });
-    if (!row) throw new UserNotFoundError();
-
-    const { dilemmaId, optionId, answeredAt } = row;
-    if (!dilemmaId) throw new ApiError('notFound', `Dilemma ${write.dilemmaId} does not exist.`);
-    if (!answeredAt) throw createInvalidOptionError(dilemmaId);
-    return { dilemmaId, optionId, answeredAt: answeredAt.toISOString() };
+    const { dilemmaId } = write;
+    const row = await this.repository.writeVote(write);
+    if (!row?.isUserFound) throw new UserNotFoundError();
+    if (!row.isDilemmaFound) throw new ApiError('notFound', `Dilemma ${dilemmaId} does not exist.`);
+    if (!row.answeredAt) {
+      throw new ApiError('optionInvalid', `optionId is not an option of dilemma ${dilemmaId}.`, [
+        { field: 'optionId', code: 'invalid' },
+      ]);
+    }
+    return { dilemmaId, optionId: row.optionId, answeredAt: row.answeredAt.toISOString() };
   }
 
   async listVotes(userId: string): Promise<Vote[]> {
