@@ -8,6 +8,8 @@ import type { AnswerTotals, CandidateTag, Pole } from './recommendations.rules.j
 /** Enough for 5 different titles, since a title can be tagged toward both target poles. */
 const MAX_CANDIDATE_COUNT = 10;
 const CANDIDATE_ORDER = sql`strength desc, is_first_pole desc, hash`;
+/** A literal: with the parameter that `limit()` binds, PostgreSQL plans each execution anew. */
+const CANDIDATE_LIMIT = sql`limit ${MAX_CANDIDATE_COUNT}`.inlineParams();
 
 const sumColumn = (column: Column) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 
@@ -67,8 +69,7 @@ function prepareCandidateTagsStatement(database: Database) {
     .select({ titleId, axis, direction, strength })
     .from(sortedTags)
     .crossJoinLateral(unansweredDilemma)
-    .orderBy(CANDIDATE_ORDER)
-    .limit(MAX_CANDIDATE_COUNT)
+    .orderBy(sql`${CANDIDATE_ORDER} ${CANDIDATE_LIMIT}`)
     .prepare('find_candidate_tags');
 }
 
