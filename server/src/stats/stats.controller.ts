@@ -1,6 +1,9 @@
-import { Controller, Get, Param, Query } from '@nestjs/common';
+import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
 import { CurrentUserId } from '../auth/current-user-id.decorator.js';
+import { compressOnce } from '../compression/compress-once.js';
+import { negotiateEncoding, setCompressedJsonHeaders } from '../compression/content-encoding.js';
 import { idSchema } from '../validation/common.schemas.js';
 import type { Stats } from './stats.rules.js';
 import {
@@ -19,12 +22,17 @@ export class StatsController {
   @Get('stats/:dilemmaId')
   @ApiOperation({ summary: "Get a dilemma's percentages, overall or by age band or country" })
   @ApiOkResponse({ standardSchema: statsSchema })
-  getStats(
+  async getStats(
     @CurrentUserId() userId: string,
     @Param('dilemmaId', { schema: idSchema }) dilemmaId: string,
     @Query({ schema: statsQuerySchema }) query: StatsQuery,
-  ): Promise<Stats> {
-    return this.service.getStats(userId, dilemmaId, query.by ?? 'all');
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Stats | Buffer> {
+    const stats = await this.service.getStats(userId, dilemmaId, query.by ?? 'all');
+    const encoding = negotiateEncoding(reply);
+    if (!encoding) return stats;
+    setCompressedJsonHeaders(reply, encoding);
+    return compressOnce(stats, encoding);
   }
 
   @Get('me/stats')

@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
+import { bindArray } from '../database/bind-array.js';
 import type { Database } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import {
   dilemmas,
   options,
   statsSnapshots,
+  tallyRevisions,
   titles,
   voteTallies,
 } from '../database/schema/index.js';
@@ -14,14 +16,21 @@ import type { Tally } from './stats.rules.js';
 
 export type SnapshotRow = typeof statsSnapshots.$inferInsert;
 
+/** Each term only increases, so an equal sum means that none has changed. */
+const REVISION = sql`${dilemmas.version} + (
+  select coalesce(sum(revision), 0) from ${tallyRevisions} where dilemma_id = ${dilemmas.id}
+)`.mapWith(Number);
+
 @Injectable()
 export class StatsRepository {
   private readonly findTalliesStatement;
+  private readonly findRevisionsStatement;
 
   constructor(@InjectDatabase() private readonly database: Database) {
     this.findTalliesStatement = database
       .select({
         dilemmaId: dilemmas.id,
+        revision: REVISION,
         optionIds: sql<string[]>`array(
           select id from ${options} where dilemma_id = ${dilemmas.id} order by "order"
         )`,
@@ -43,6 +52,15 @@ export class StatsRepository {
       .where(sql`${dilemmas.id} = any(${sql.placeholder('dilemmaIds')})`)
       .orderBy(dilemmas.id)
       .prepare('find_tallies');
+    this.findRevisionsStatement = database
+      .select({ dilemmaId: dilemmas.id, revision: REVISION })
+      .from(dilemmas)
+      .where(sql`${dilemmas.id} = any(${bindArray('dilemmaIds', 'uuid')})`)
+      .prepare('find_revisions');
+  }
+
+  async findRevisions(dilemmaIds: string[]) {
+    return dilemmaIds.length === 0 ? [] : this.findRevisionsStatement.execute({ dilemmaIds });
   }
 
   /** Reads tallies and snapshots in one statement, so that they are consistent. Sorted by id. */

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
+import { createBatchLoader, MAX_BATCH_SIZE } from '../database/create-batch-loader.js';
 import { ApiError } from '../errors/api-error.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { VotesService } from '../votes/votes.service.js';
+import { StatsCache, type DilemmaStats } from './stats-cache.js';
 import { StatsRepository, type SnapshotRow } from './stats.repository.js';
 import {
   formatStats,
@@ -13,14 +14,10 @@ import {
 } from './stats.rules.js';
 import type { StatsList } from './stats.schemas.js';
 
-/** Below this total, a player would notice that their own vote is missing from it. */
-const MIN_CACHED_TOTAL = 500;
-const CACHE_TTL_MS = 2000;
-const MAX_CACHED_DILEMMA_COUNT = 5000;
+/** One request uses at most four pooled connections, so that votes do not wait behind it. */
+const MAX_CONCURRENT_DILEMMA_COUNT = 4 * MAX_BATCH_SIZE;
 
-type StatsByBreakdown = Record<Breakdown, Stats>;
-
-function formatBreakdowns(publication: Publication, optionIds: string[]): StatsByBreakdown {
+function formatBreakdowns(publication: Publication, optionIds: string[]): Record<Breakdown, Stats> {
   return {
     all: formatStats(publication, optionIds, 'all'),
     age: formatStats(publication, optionIds, 'age'),
@@ -30,11 +27,11 @@ function formatBreakdowns(publication: Publication, optionIds: string[]): StatsB
 
 @Injectable()
 export class StatsService {
-  private readonly cache = new LRUCache<string, StatsByBreakdown>({
-    max: MAX_CACHED_DILEMMA_COUNT,
-    ttl: CACHE_TTL_MS,
-  });
-  private readonly pendingEntries = new Map<string, Promise<StatsByBreakdown | undefined>>();
+  private readonly cache = new StatsCache();
+  /** A batch starts after each of its requests has arrived, so it sees each caller's own vote. */
+  private readonly loader = createBatchLoader((dilemmaIds: readonly string[]) =>
+    this.readStats(dilemmaIds),
+  );
 
   constructor(
     private readonly repository: StatsRepository,
@@ -42,66 +39,63 @@ export class StatsService {
     private readonly votesService: VotesService,
   ) {}
 
-  /** A cache hit runs no query, so only a miss checks that the user still exists. */
+  /** For a cached dilemma, it does not check that the user still exists. */
   async getStats(userId: string, dilemmaId: string, breakdown: Breakdown): Promise<Stats> {
-    let stats = this.cache.get(dilemmaId);
-    if (!stats) {
-      await this.usersRepository.getUser(userId);
-      [stats] = await this.findStats([dilemmaId]);
-    }
+    if (!this.cache.hasStats(dilemmaId)) await this.usersRepository.getUser(userId);
+    const stats = await this.findStats(dilemmaId);
     if (!stats) throw new ApiError('notFound', `Dilemma ${dilemmaId} does not exist.`);
-    return stats[breakdown];
+    return stats.breakdowns[breakdown];
   }
 
   async listAnsweredStats(userId: string): Promise<StatsList> {
     const votes = await this.votesService.listVotes(userId);
     const dilemmaIds = votes.filter((vote) => vote.optionId !== null).map((vote) => vote.dilemmaId);
-    const results = await this.findStats(dilemmaIds);
+    const results: (DilemmaStats | undefined)[] = [];
+    while (results.length < dilemmaIds.length) {
+      const nextIds = dilemmaIds.slice(
+        results.length,
+        results.length + MAX_CONCURRENT_DILEMMA_COUNT,
+      );
+      results.push(...(await Promise.all(nextIds.map((dilemmaId) => this.findStats(dilemmaId)))));
+    }
     const stats = dilemmaIds.flatMap((dilemmaId, index) => {
       const result = results[index];
-      return result ? { dilemmaId, ...result.all } : [];
+      return result ? { dilemmaId, ...result.breakdowns.all } : [];
     });
     return { stats };
   }
 
-  /** The results are in the order of `dilemmaIds`, with undefined for an unknown dilemma. */
-  private async findStats(dilemmaIds: string[]): Promise<(StatsByBreakdown | undefined)[]> {
-    const entries = dilemmaIds.map((id) => this.cache.get(id) ?? this.pendingEntries.get(id));
-    const ownResults = await this.startSharedRead(dilemmaIds.filter((_, index) => !entries[index]));
-    const cachedResults = await Promise.all(entries.map((entry) => Promise.resolve(entry)));
-    // Another request's read may lack the caller's vote, so it counts only if it was cacheable.
-    const repeatedResults = await this.publishDilemmas(
-      dilemmaIds.filter((_, index) => entries[index] && !cachedResults[index]),
-    );
-    return dilemmaIds.map(
-      (id, index) => cachedResults[index] ?? ownResults.get(id) ?? repeatedResults.get(id),
-    );
+  /** Resolves with undefined for an unknown or draft dilemma. */
+  private async findStats(dilemmaId: string): Promise<DilemmaStats | undefined> {
+    return this.cache.getFreshStats(dilemmaId) ?? this.loader.load(dilemmaId);
   }
 
-  /** Until this read ends, concurrent misses wait for the cache entries that it may create. */
-  private startSharedRead(dilemmaIds: string[]): Promise<Map<string, StatsByBreakdown>> {
-    const read = this.publishDilemmas(dilemmaIds);
-    for (const id of dilemmaIds) {
-      const resolveEntry = () => {
-        this.pendingEntries.delete(id);
-        return this.cache.get(id);
-      };
-      this.pendingEntries.set(id, read.then(resolveEntry, resolveEntry));
-    }
-    return read;
+  /** Sums the tallies only of the dilemmas that are not cached at their current revision. */
+  private async readStats(dilemmaIds: readonly string[]): Promise<(DilemmaStats | undefined)[]> {
+    const cachedIds = dilemmaIds.filter((dilemmaId) => this.cache.hasStats(dilemmaId));
+    const revisions = await this.repository.findRevisions(cachedIds);
+    const renewed = new Map(
+      revisions.map(({ dilemmaId, revision }) => [
+        dilemmaId,
+        this.cache.renewStats(dilemmaId, revision),
+      ]),
+    );
+    const published = await this.publishDilemmas(dilemmaIds.filter((id) => !renewed.get(id)));
+    return dilemmaIds.map((dilemmaId) => renewed.get(dilemmaId) ?? published.get(dilemmaId));
   }
 
   /** Runs one read and at most one write for any number of dilemmas, unless a write conflicts. */
-  private async publishDilemmas(dilemmaIds: string[]): Promise<Map<string, StatsByBreakdown>> {
-    const statsByDilemmaId = new Map<string, StatsByBreakdown>();
+  private async publishDilemmas(dilemmaIds: string[]): Promise<Map<string, DilemmaStats>> {
+    const statsByDilemmaId = new Map<string, DilemmaStats>();
     let pendingIds = dilemmaIds;
     // Only stored snapshots are served. After a conflict, the concurrent writer's are read.
     while (pendingIds.length > 0) {
       const changedRows: SnapshotRow[] = [];
       for (const row of await this.repository.findTallies(pendingIds)) {
-        const { dilemmaId, optionIds } = row;
+        const { dilemmaId, optionIds, revision } = row;
         const publication = publishStats(row.tallies, row.snapshots);
-        statsByDilemmaId.set(dilemmaId, formatBreakdowns(publication, optionIds));
+        const breakdowns = formatBreakdowns(publication, optionIds);
+        statsByDilemmaId.set(dilemmaId, { revision, breakdowns });
         if (publication.hasChanged) {
           const version = (row.version ?? 0) + 1;
           changedRows.push({ dilemmaId, groupCounts: publication.snapshots, version });
@@ -110,9 +104,7 @@ export class StatsService {
       pendingIds = await this.repository.saveSnapshots(changedRows);
     }
 
-    for (const [dilemmaId, stats] of statsByDilemmaId) {
-      if (stats.all.total >= MIN_CACHED_TOTAL) this.cache.set(dilemmaId, stats);
-    }
+    for (const [dilemmaId, stats] of statsByDilemmaId) this.cache.storeStats(dilemmaId, stats);
     return statsByDilemmaId;
   }
 }

@@ -1,4 +1,14 @@
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { GroupCounts } from '../../stats/stats.rules.js';
 import { users } from './accounts.js';
 import { dilemmas, options } from './catalog.js';
@@ -48,6 +58,21 @@ export const voteTallies = pgTable(
     primaryKey({ columns: [table.dilemmaId, table.optionId, table.ageBand, table.country] }),
     index('vote_tallies_option_id_index').on(table.optionId),
   ],
+);
+
+/**
+ * Counts the changes of a dilemma's tallies, so that cached statistics can be checked without
+ * summing them. A trigger on `vote_tallies` writes it. Connections use different shards, so that
+ * concurrent votes on one dilemma rarely wait for the same row.
+ */
+export const tallyRevisions = pgTable(
+  'tally_revisions',
+  {
+    dilemmaId: dilemmaReference(),
+    shard: smallint().notNull(),
+    revision: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.dilemmaId, table.shard] })],
 );
 
 /** The per-option counts of each group from which published percentages are calculated. */
