@@ -1,11 +1,11 @@
-import { useLayoutEffect, useMemo } from 'react';
+import { useDeferredValue, useLayoutEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 
 import { PosterBaseUrlContext } from './components/poster/Poster';
 import { Screen } from './components/Screen';
 import { ToastHost } from './components/Toast';
-import { createI18n } from './i18n';
+import { getI18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageFailureToast } from './screens/shared/StorageFailureToast';
 import { StartupFailureScreen } from './screens/StartupFailure/StartupFailureScreen';
@@ -32,8 +32,9 @@ export function AppShell() {
   const apiBaseUrl = useAppSelector(selectApiBaseUrl);
 
   const locale = useAppSelector(selectLocale);
-  // A new instance reaches the screens through context, which lets a hidden tab defer it.
-  const i18n = useMemo(() => createI18n(locale), [locale]);
+  // A change here renders every screen, hidden ones included, so after the start-up it happens in
+  // the background. The selected tab has its own provider, which changes at once.
+  const deferredLocale = useDeferredValue(bootStatus === 'ready' ? locale : null) ?? locale;
 
   const themePreference = useAppSelector(selectThemePreference);
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
@@ -44,7 +45,7 @@ export function AppShell() {
   }, [appearance, themePreference]);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={getI18n(deferredLocale)}>
       <ThemeProvider scheme={scheme}>
         <PosterBaseUrlContext value={apiBaseUrl}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs for Russian plurals.
 import 'intl-pluralrules';
 
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createInstance } from 'i18next';
 
 import { DEFAULT_LOCALE, type Locale } from '../domain/locale';
@@ -24,3 +25,6 @@ export function createI18n(locale: Locale) {
   });
   return i18n;
 }
+
+/** One instance per language. A screen changes its language when it receives the other one. */
+export const getI18n = weakMapMemoize(createI18n);

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { useContext } from 'react';
+import { I18nContext } from 'react-i18next';
 
 import { resolveLocale, type Locale } from '../domain/locale';
 import { localizeField, type Bilingual } from '../domain/localizedText';
 
 export function useLocale(): Locale {
-  return resolveLocale([useTranslation().i18n.language]);
+  return resolveLocale([useContext(I18nContext).i18n.language]);
 }
 
 /** Returns `localizeField`, bound to the interface language. */

@@ -1,5 +1,5 @@
 export { COUNTRIES, getCountryName } from './countries';
-export { createI18n } from './createI18n';
+export { getI18n } from './createI18n';
 export { describeErrorCode, describeFailure } from './describeFailure';
 export { formatAgeBand, formatDate, formatScore, getOptionLetter } from './format';
 export { useLocale, useLocalizeField } from './hooks';

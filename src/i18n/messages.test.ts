@@ -54,7 +54,7 @@ describe('without Intl.PluralRules and Intl.DisplayNames, as on Hermes', () => {
     [11, '11 голосов'],
     [21, '21 голос'],
   ])('selects the Russian plural form for %d', (count, expected) => {
-    expect(i18nModule.createI18n('ru').t('stats.voteCount', { count })).toBe(expected);
+    expect(i18nModule.getI18n('ru').t('stats.voteCount', { count })).toBe(expected);
   });
 
   it.each([

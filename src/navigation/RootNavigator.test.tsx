@@ -51,6 +51,18 @@ describe('the tabs', () => {
     await openTab('Titles');
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('title-2');
   });
+
+  it('mount a tab before its first visit', async () => {
+    await renderOnboardedApp();
+    expect(screen.getByText('Delete my data', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('change the language of a hidden tab', async () => {
+    await renderOnboardedApp();
+    await openTab('Settings');
+    await pressElement('radio', 'Русский');
+    expect(screen.queryByText('Unanswered', { includeHiddenElements: true })).toBeNull();
+  });
 });
 
 describe('Android back', () => {

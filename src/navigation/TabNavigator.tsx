@@ -1,27 +1,33 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import {
-  useContext,
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
-import { I18nContext, I18nextProvider } from 'react-i18next';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, ScreenContainer } from 'react-native-screens';
 
+import { useIsFirstRenderCommitted } from '../components/useIsFirstRenderCommitted';
+import { getI18n, useLocale } from '../i18n';
+import { selectLocale, useAppSelector } from '../store';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
 const INACTIVE = 0;
 const ACTIVE = 2;
 
-/** A hidden tab changes its language in a background render, after the selected tab has. */
+/** The root provider changes its language in a background render, which suits hidden content. */
+function LocaleProvider({ isVisible, children }: { isVisible: boolean; children: ReactNode }) {
+  const currentLocale = useAppSelector(selectLocale);
+  const deferredLocale = useLocale();
+  const i18n = getI18n(isVisible ? currentLocale : deferredLocale);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}
+
+/** An unselected tab mounts in the background after the start-up, and then keeps its state. */
 function TabScreen({ isSelected, children }: { isSelected: boolean; children: ReactNode }) {
-  const { i18n } = useContext(I18nContext);
-  const deferredI18n = useDeferredValue(i18n);
+  const isPreloaded = useIsFirstRenderCommitted();
+  const [wasSelected, setWasSelected] = useState(isSelected);
+  if (isSelected && !wasSelected) setWasSelected(true);
+  if (!wasSelected && !isPreloaded) return null;
   return (
     <Screen
       enabled
@@ -29,20 +35,16 @@ function TabScreen({ isSelected, children }: { isSelected: boolean; children: Re
       aria-hidden={!isSelected}
       style={StyleSheet.absoluteFill}
     >
-      <I18nextProvider i18n={isSelected ? i18n : deferredI18n}>{children}</I18nextProvider>
+      <LocaleProvider isVisible={isSelected}>{children}</LocaleProvider>
     </Screen>
   );
 }
 
-/** Bottom tabs inside the stack. A tab mounts on its first visit and then keeps its state. */
+/** Bottom tabs inside the stack. */
 function TabNavigator({ children }: { children: ReactNode }) {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, {
     children,
   });
-  const [visitedIndexes, setVisitedIndexes] = useState([state.index]);
-  if (!visitedIndexes.includes(state.index)) {
-    setVisitedIndexes([...visitedIndexes, state.index]);
-  }
 
   // The tab bar consumes the bottom inset.
   const insets = useSafeAreaInsets();
@@ -61,17 +63,16 @@ function TabNavigator({ children }: { children: ReactNode }) {
     <View style={styles.fill}>
       <SafeAreaInsetsContext value={screenInsets}>
         <ScreenContainer enabled hasTwoStates style={styles.fill}>
-          {state.routes.map(
-            ({ key }, index) =>
-              visitedIndexes.includes(index) && (
-                <TabScreen key={key} isSelected={index === state.index}>
-                  {descriptors[key]?.render()}
-                </TabScreen>
-              ),
-          )}
+          {state.routes.map(({ key }, index) => (
+            <TabScreen key={key} isSelected={index === state.index}>
+              {descriptors[key]?.render()}
+            </TabScreen>
+          ))}
         </ScreenContainer>
       </SafeAreaInsetsContext>
-      <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
+      <LocaleProvider isVisible>
+        <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
+      </LocaleProvider>
     </View>,
   );
 }

@@ -37,9 +37,11 @@ interface AxisBarProps {
   onPress?: () => void;
   /** Pass false for a bar that is captured as an image. */
   isAnimated?: boolean;
+  /** Holds the fill at the centre, from which it later grows. */
+  isCollapsed?: boolean;
 }
 
-export function AxisBar({ axis, score, onPress, isAnimated = true }: AxisBarProps) {
+export function AxisBar({ axis, score, onPress, isAnimated = true, isCollapsed }: AxisBarProps) {
   const { t } = useTranslation();
   const maxLabelScale = useMaxLabelScale();
   const roundedScore = roundScore(score);
@@ -59,7 +61,7 @@ export function AxisBar({ axis, score, onPress, isAnimated = true }: AxisBarProp
         <PoleLabel pole={AXIS_POLES[axis].positive} isActive={roundedScore > 0} />
       </View>
       <AxisTrack
-        score={roundedScore}
+        score={isCollapsed ? 0 : roundedScore}
         color={roundedScore === 0 ? 'outline' : getPole(axis, score)}
         isAnimated={isAnimated}
       />

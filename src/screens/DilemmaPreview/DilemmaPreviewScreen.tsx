@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { MAX_PINNED_FONT_SCALE, Text } from '../../components/Text';
 import { findOption, type Dilemma } from '../../domain/catalog';
 import { localizeField } from '../../domain/localizedText';
 import { listOptionDirections } from '../../domain/optionDirections';
-import { createI18n, useLocale, resolveHeading } from '../../i18n';
+import { getI18n, useLocale, resolveHeading } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { OutcomeCard } from '../Result/OutcomeCard';
@@ -51,7 +51,6 @@ export function DilemmaPreviewScreen({ route }: ScreenProps<'DilemmaPreview'>) {
   const { t } = useTranslation();
   const [locale, setLocale] = useState(useLocale());
   // A separate instance, so that the language of the rest of the app does not change.
-  const previewI18n = useMemo(() => createI18n(locale), [locale]);
   const footer = (
     <>
       <Text
@@ -71,7 +70,7 @@ export function DilemmaPreviewScreen({ route }: ScreenProps<'DilemmaPreview'>) {
       footer={footer}
       contentStyle={styles.content}
     >
-      <I18nextProvider i18n={previewI18n}>
+      <I18nextProvider i18n={getI18n(locale)}>
         <PlayerView dilemma={dilemma} />
       </I18nextProvider>
     </Screen>

@@ -4,21 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import { Glow } from '../../components/Glow';
 import { SHARE_ICON } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
-import { AxisBar } from '../../components/profile/AxisBar';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { listLeanings } from '../../domain/archetypes';
-import { AXES } from '../../domain/axes';
 import type { Profile } from '../../domain/profile';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { selectIsAwaitingCatalog, useAppSelector } from '../../store';
-import { spacing } from '../../theme';
 import { ArchetypeSummary } from './ArchetypeSummary';
+import { AxisBars } from './AxisBars';
 import { ProfileDetails } from './ProfileDetails';
 
 export const ProfileContent = memo(function ProfileContent({ profile }: { profile: Profile }) {
@@ -43,25 +39,10 @@ export const ProfileContent = memo(function ProfileContent({ profile }: { profil
       </LargeTitle>
       {isAwaitingCatalog && <Banner icon="sync" message={t('profile.incomplete')} />}
       <ArchetypeSummary profile={profile} />
-      <Card style={styles.bars}>
-        {AXES.map((axis) => (
-          <AxisBar
-            key={axis}
-            axis={axis}
-            score={profile.scores[axis]}
-            onPress={() => navigation.navigate('Axis', { axis })}
-          />
-        ))}
-        <Text variant="caption" color="textSecondary" isCentered>
-          {t('profile.axisHint')}
-        </Text>
-      </Card>
+      <AxisBars scores={profile.scores} />
       <ProfileDetails profile={profile} />
     </Screen>
   );
 });
 
-const styles = StyleSheet.create({
-  glow: { top: -120, right: -180 },
-  bars: { gap: spacing.sm },
-});
+const styles = StyleSheet.create({ glow: { top: -120, right: -180 } });
