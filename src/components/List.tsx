@@ -9,6 +9,9 @@ import { ListCell } from './ListCell';
 /** These lists are filtered and sorted in place, where anchoring to a row would move the header. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+/** About one row of posters. Every mounted row renders again when a search changes the data. */
+const DRAW_DISTANCE = 250;
+
 /** A virtualized list with the screen margins and the keyboard behaviour of a search screen. */
 export function List<Item>({
   refreshing,
@@ -20,6 +23,7 @@ export function List<Item>({
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

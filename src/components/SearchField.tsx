@@ -5,6 +5,7 @@ import { createThemedStyles, radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
+import { useUrgentValue } from './useUrgentValue';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 export function SearchField({ placeholder, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [text, changeText] = useUrgentValue(value, onChangeText);
   return (
     <View style={styles.field}>
       <Icon name="magnify" size={22} color="textSecondary" />
@@ -24,21 +26,21 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
           size={18}
           color="textSecondary"
           label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
 import { SearchField } from '../../components/SearchField';
-import { TITLE_FILTERS, type TitleFilter } from '../../domain/titleFilters';
+import type { TitleFilter } from '../../domain/titleFilters';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { selectConcepts, selectIsCurator, useAppSelector } from '../../store';
 import { spacing } from '../../theme';
 import { ContinueCard } from './ContinueCard';
+import { FilterChips } from './FilterChips';
 import { SyncBanner } from './SyncBanner';
 import { COLUMN_GAP } from './useGridLayout';
 
@@ -59,13 +59,7 @@ export function HomeHeader({
             value={query}
             onChangeText={onChangeQuery}
           />
-          <ChipGroup
-            label={t('home.filterLabel')}
-            overflow="scroll"
-            options={TITLE_FILTERS.map((value) => ({ value, label: t(`home.filters.${value}`) }))}
-            value={filter}
-            onChange={onChangeFilter}
-          />
+          <FilterChips value={filter} onChange={onChangeFilter} />
         </>
       )}
       {query === '' && filter === 'all' && <ContinueCard />}
