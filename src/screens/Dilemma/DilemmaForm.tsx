@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -17,7 +17,11 @@ interface DilemmaFormProps {
   chosenOptionId: string | undefined;
 }
 
-export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps) {
+export const DilemmaForm = memo(function DilemmaForm({
+  dilemma,
+  title,
+  chosenOptionId,
+}: DilemmaFormProps) {
   const dilemmaId = dilemma.id;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -63,4 +67,4 @@ export function DilemmaForm({ dilemma, title, chosenOptionId }: DilemmaFormProps
       {isReadOnly && <RemoveAnswerButton dilemmaId={dilemmaId} />}
     </DilemmaLayout>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -23,11 +24,14 @@ export function DilemmaScreen({ navigation, route }: ScreenProps<'Dilemma'>) {
   const isCovered = useAppSelector((state) => dilemma && selectIsSpoilerCovered(state, dilemma));
   const chosenOption = useAppSelector((state) => selectChosenOption(state, dilemmaId));
 
+  // Result replaces the form after a vote, and must not wait for the form to render again.
+  const deferredOptionId = useDeferredValue(chosenOption?.id);
+
   if (dilemma?.status === 'published' && title?.status === 'published') {
     return isCovered ? (
       <SpoilerCover dilemma={dilemma} title={title} />
     ) : (
-      <DilemmaForm dilemma={dilemma} title={title} chosenOptionId={chosenOption?.id} />
+      <DilemmaForm dilemma={dilemma} title={title} chosenOptionId={deferredOptionId} />
     );
   }
   if (!chosenOption) {

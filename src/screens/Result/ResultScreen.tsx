@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
 import { ContentText } from '../../components/ContentText';
-import { DiscussionCard } from '../../components/dilemma/DiscussionCard';
 import { EmptyState } from '../../components/EmptyState';
 import { Overline } from '../../components/Overline';
 import { DeltaChips } from '../../components/profile/DeltaChips';
@@ -25,12 +23,11 @@ import {
 } from '../../store';
 import { spacing } from '../../theme';
 import { ScreenHeader } from '../shared/ScreenHeader';
-import { StatsPanel } from '../shared/StatsPanel';
 import { UnavailableScreen } from '../shared/UnavailableScreen';
 import { useDilemmaHeading } from '../shared/useDilemmaHeading';
 import { useShareLinkAction } from '../shared/useShareLinkAction';
-import { OutcomeCard } from './OutcomeCard';
 import { ResultActions } from './ResultActions';
+import { ResultDetails } from './ResultDetails';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>) {
   const { dilemmaId, confirmation } = route.params;
@@ -114,11 +111,7 @@ function ResultContent({ dilemma, title, option, confirmedDeltas }: ResultConten
           <DeltaChips deltas={listOptionDirections(option)} />
         )}
       </View>
-      <Card>
-        <StatsPanel dilemma={dilemma} chosenOptionId={option.id} />
-      </Card>
-      <OutcomeCard dilemma={dilemma} chosenOptionId={option.id} />
-      <DiscussionCard dilemma={dilemma} />
+      <ResultDetails dilemma={dilemma} chosenOptionId={option.id} />
     </Screen>
   );
 }
