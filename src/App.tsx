@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -20,11 +19,10 @@ type AppOptions = Parameters<typeof createServices>[0] & { Gradient: GradientCom
 export function createApp({ Gradient, ...servicesOptions }: AppOptions) {
   const services = createServices(servicesOptions);
   const store = createStore(services);
+  // Storage is read while the first screen mounts.
+  void store.dispatch(startApp());
 
   return function App() {
-    useEffect(() => {
-      void store.dispatch(startApp());
-    }, []);
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>

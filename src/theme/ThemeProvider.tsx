@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,15 +26,12 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds a style sheet once per color scheme and returns a hook that selects the current one. */
+/** Returns a hook for the current color scheme's style sheet, which is built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = {
-    dark: StyleSheet.create(buildStyles(darkColors)),
-    light: StyleSheet.create(buildStyles(lightColors)),
-  };
+  const getStyles = weakMapMemoize((colors: Colors) => StyleSheet.create(buildStyles(colors)));
   return function useStyles() {
-    return stylesByScheme[useTheme().scheme];
+    return getStyles(useTheme().colors);
   };
 }
