@@ -8,7 +8,7 @@ import { visitAnswering } from './answering';
 import { visitDilemmaEditor } from './dilemmaEditor';
 import { visitFirstLaunch } from './firstLaunch';
 import { visitGroupGame, visitLargeGroupGame } from './groupGame';
-import { visitLongHistory, visitProfile } from './profile';
+import { visitIncompleteProfile, visitLongHistory, visitProfile } from './profile';
 import { visitSync } from './sync';
 import { visitTitleEditor } from './titleEditor';
 import { visitUnusualContent } from './unusualContent';
@@ -19,6 +19,7 @@ const SCENARIOS = [
   { name: 'answering', catalog: 'starter', visitStates: visitAnswering },
   { name: 'profile', catalog: 'starter', visitStates: visitProfile },
   { name: 'long history', catalog: 'starter', visitStates: visitLongHistory },
+  { name: 'incomplete profile', catalog: 'empty', visitStates: visitIncompleteProfile },
   { name: 'account', catalog: 'empty', visitStates: visitAccount },
   { name: 'sync', catalog: 'empty', visitStates: visitSync },
   { name: 'group game', catalog: 'starter', visitStates: visitGroupGame },

@@ -1,4 +1,7 @@
+import { createCurator } from '../curator';
+import { interceptRequests } from '../faults';
 import { getText, launchAndOnboard } from '../player';
+import { castRemoteVotes } from '../remoteVotes';
 import type { ScenarioDriver } from '../scenarioDriver';
 import { copyDilemmas, insertVoteHistory } from '../starterData';
 
@@ -85,4 +88,18 @@ export async function visitLongHistory(driver: ScenarioDriver): Promise<void> {
   await driver.inspectState('profile-2000-answers', page.getByRole('slider'));
   await driver.openTab('Home');
   await driver.inspectState('home-2000-answers', t('home.continue'));
+}
+
+/** Another device has answered a dilemma that this one has not downloaded yet. */
+export async function visitIncompleteProfile(driver: ScenarioDriver): Promise<void> {
+  const { t, backend, page, phone } = driver;
+  const curator = await createCurator(backend);
+  const downloadedDilemma = await curator.createDilemma();
+  await launchAndOnboard(phone);
+  await page.getByRole('searchbox').waitFor();
+
+  await interceptRequests(page, '/catalog');
+  await castRemoteVotes(backend, phone, [downloadedDilemma, await curator.createDilemma()]);
+  await driver.openTab('Profile');
+  await driver.inspectState('profile-incomplete', t('profile.incomplete'));
 }
