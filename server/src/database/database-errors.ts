@@ -2,7 +2,6 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 export const SQL_STATES = {
-  cardinalityViolation: '21000',
   foreignKeyViolation: '23503',
   undefinedTable: '42P01',
   lockTimeout: '55P03',
@@ -27,6 +26,10 @@ export function unwrapQueryError(error: unknown): unknown {
 export function getSqlState(error: unknown): string | undefined {
   const cause = unwrapQueryError(error);
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === SQL_STATES.foreignKeyViolation;
 }
 
 export function isLockTimeout(error: unknown): boolean {

@@ -13,54 +13,49 @@ export const IS_RELEASED_DILEMMA = and(
 );
 
 /**
- * Writes a batch of votes and their tally changes in one statement, so that no lock is held between
- * round trips. Locks are taken in the order that every writer uses: users, dilemmas, votes and
- * tallies, each by primary key. The statement fails if two valid writes have the same vote row.
+ * Writes votes and their tally changes in one statement, so that no lock is held between round
+ * trips. Every writer locks in this order: user, dilemma, vote, then tallies by primary key.
+ * With `lockMode` "skip", a locked user or dilemma counts as not found, so several writes can
+ * neither deadlock on them nor delay each other. "wait" is for a single write.
  *
  * The result has a row per write, in order. `isUserFound` and `isDilemmaFound` are false for an
  * unknown user and an unknown or draft dilemma. `answeredAt` is null unless the write was valid.
  */
-export function prepareVoteStatement(database: Database) {
-  const userWrite = database.$with('user_write', {}).as(
-    sql`select write.*, voter.*
-      from (
-        select * from unnest(
-          ${bindArray('userIds', 'uuid')}, ${bindArray('dilemmaIds', 'uuid')},
-          ${bindArray('optionIds', 'uuid')}, ${bindArray('answerTimes', 'timestamptz')}
-        ) with ordinality as write (user_id, dilemma_id, option_id, answered_at, index)
-        order by user_id
-      ) as write
+export function prepareVoteStatement(database: Database, lockMode: 'skip' | 'wait') {
+  const lockOption = lockMode === 'skip' ? sql`skip locked` : sql.empty();
+  const write = database.$with('write', {}).as(
+    sql`select *
+      from unnest(
+        ${bindArray('userIds', 'uuid')}, ${bindArray('dilemmaIds', 'uuid')},
+        ${bindArray('optionIds', 'uuid')}, ${bindArray('answerTimes', 'timestamptz')}
+      ) with ordinality as input (user_id, dilemma_id, option_id, answered_at, index)
       left join lateral (
         select true as is_user_found, age_band, country
-        from ${users} where id = write.user_id for no key update
-      ) as voter on true`,
-  );
-
-  const checkedWrite = database.$with('checked_write', {}).as(
-    sql`select write.*, dilemma.*
-      from (select * from user_write order by dilemma_id) as write
+        from ${users} where id = input.user_id
+        for no key update ${lockOption}
+      ) as voter on true
       left join lateral (
-        select true as is_dilemma_found, write.option_id is null or exists (
-          select from ${options} where id = write.option_id and dilemma_id = write.dilemma_id
+        select true as is_dilemma_found, input.option_id is null or exists (
+          select from ${options} where id = input.option_id and dilemma_id = input.dilemma_id
         ) as is_valid
         from ${dilemmas} join ${titles} on ${IS_RELEASED_DILEMMA}
-        where ${dilemmas.id} = write.dilemma_id and write.is_user_found
-        for key share of ${dilemmas}
+        where ${dilemmas.id} = input.dilemma_id and voter.is_user_found
+        for key share of ${dilemmas} ${lockOption}
       ) as dilemma on true`,
   );
 
   // The conflict clause is `resolveWriteTime` in SQL. It also copies the old option, because it
   // sees the latest committed row, whereas a separate read would see the statement's snapshot.
   const writeTime = sql`(
-    select coalesce(answered_at, greatest(now(), ${votes.answeredAt} + '1 ms')) from checked_write
-    where is_valid and user_id = excluded.user_id and dilemma_id = excluded.dilemma_id
+    select coalesce(answered_at, greatest(now(), ${votes.answeredAt} + '1 ms')) from write
+    where user_id = excluded.user_id and dilemma_id = excluded.dilemma_id
   )`;
   const vote = database.$with('vote').as(
     database
       .insert(votes)
       .select(
         sql`select user_id, dilemma_id, option_id, null, coalesce(answered_at, now())
-          from checked_write where is_valid`,
+          from write where is_valid`,
       )
       .onConflictDoUpdate({
         target: [votes.userId, votes.dilemmaId],
@@ -73,8 +68,7 @@ export function prepareVoteStatement(database: Database) {
       })
       .returning(),
   );
-  const isResultOfWrite = sql`write.is_valid
-    and (write.user_id, write.dilemma_id) = (vote.user_id, vote.dilemma_id)`;
+  const voteJoinCondition = sql`(write.user_id, write.dilemma_id) = (vote.user_id, vote.dilemma_id)`;
 
   const tallyChanges = database.$with('tally_changes').as(
     database
@@ -84,7 +78,7 @@ export function prepareVoteStatement(database: Database) {
             coalesce(write.age_band::text, ${UNKNOWN_GROUP_KEY}),
             coalesce(write.country, ${UNKNOWN_GROUP_KEY}),
             sum(delta.count)
-          from vote join checked_write as write on ${isResultOfWrite},
+          from vote join write on ${voteJoinCondition},
             lateral (values (vote.previous_option_id, -1), (vote.option_id, 1))
               as delta (option_id, count)
           where delta.option_id is not null
@@ -96,15 +90,15 @@ export function prepareVoteStatement(database: Database) {
   );
 
   return database
-    .with(userWrite, checkedWrite, vote, tallyChanges)
+    .with(write, vote, tallyChanges)
     .select({
       isUserFound: sql<boolean>`write.is_user_found is true`,
       isDilemmaFound: sql<boolean>`write.is_dilemma_found is true`,
       optionId: vote.optionId,
       answeredAt: vote.answeredAt,
     })
-    .from(sql`checked_write as write`)
-    .leftJoin(vote, isResultOfWrite)
+    .from(sql`write`)
+    .leftJoin(vote, voteJoinCondition)
     .orderBy(sql`write.index`)
-    .prepare('write_votes');
+    .prepare(`write_votes_${lockMode}`);
 }

@@ -1,19 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { createBatchLoader } from '../database/create-batch-loader.js';
-import { getSqlState, SQL_STATES } from '../database/database-errors.js';
 import type { Database, Transaction } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { dilemmas, users, votes } from '../database/schema/index.js';
-import { prepareVoteStatement } from './vote-statement.js';
-
-export interface VoteWrite {
-  userId: string;
-  dilemmaId: string;
-  /** Null removes the vote. */
-  optionId: string | null;
-  answeredAt?: Date;
-}
+import { VoteWriter, type VoteWrite } from './vote-writer.js';
 
 const VOTE_COLUMNS = {
   dilemmaId: votes.dilemmaId,
@@ -21,24 +11,13 @@ const VOTE_COLUMNS = {
   answeredAt: votes.answeredAt,
 };
 
-/** A second write of the same vote, or an option that was removed during the statement. */
-function isCausedByOneWrite(error: unknown): boolean {
-  const sqlState = getSqlState(error);
-  return (
-    sqlState === SQL_STATES.cardinalityViolation || sqlState === SQL_STATES.foreignKeyViolation
-  );
-}
-
 @Injectable()
 export class VotesRepository {
-  private readonly voteStatement;
+  private readonly voteWriter;
   private readonly findVotesStatement;
-  private readonly voteWriter = createBatchLoader((writes: readonly VoteWrite[]) =>
-    this.writeVotes(writes),
-  );
 
   constructor(@InjectDatabase() database: Database) {
-    this.voteStatement = prepareVoteStatement(database);
+    this.voteWriter = new VoteWriter(database);
     this.findVotesStatement = database
       .select({ vote: VOTE_COLUMNS })
       .from(users)
@@ -48,25 +27,8 @@ export class VotesRepository {
       .prepare('find_votes');
   }
 
-  /** Concurrent writes share one statement and one commit. Resolves after that commit. */
-  async writeVote(write: VoteWrite) {
-    try {
-      return await this.voteWriter.load(write);
-    } catch (error) {
-      if (!isCausedByOneWrite(error)) throw error;
-      // The batch was rolled back, and each of its writes is repeated on its own.
-      const [row] = await this.writeVotes([write]);
-      return row;
-    }
-  }
-
-  private writeVotes(writes: readonly VoteWrite[]) {
-    return this.voteStatement.execute({
-      userIds: writes.map((write) => write.userId),
-      dilemmaIds: writes.map((write) => write.dilemmaId),
-      optionIds: writes.map((write) => write.optionId),
-      answerTimes: writes.map((write) => write.answeredAt?.toISOString()),
-    });
+  writeVote(write: VoteWrite) {
+    return this.voteWriter.writeVote(write);
   }
 
   /** Returns undefined if the user does not exist. */

@@ -1,12 +1,20 @@
 import { Injectable } from '@nestjs/common';
+import { isForeignKeyViolation } from '../database/database-errors.js';
 import type { Transaction } from '../database/database.js';
 import type { User } from '../database/schema/index.js';
 import { ApiError, UserNotFoundError } from '../errors/api-error.js';
 import type { Demographics } from '../users/users.rules.js';
 import { updateTallies } from './tallies.js';
-import { VotesRepository, type VoteWrite } from './votes.repository.js';
+import type { VoteWrite } from './vote-writer.js';
+import { VotesRepository } from './votes.repository.js';
 import { mergeVotes } from './votes.rules.js';
 import type { Vote } from './votes.schemas.js';
+
+function createInvalidOptionError(dilemmaId: string): ApiError {
+  return new ApiError('optionInvalid', `optionId is not an option of dilemma ${dilemmaId}.`, [
+    { field: 'optionId', code: 'invalid' },
+  ]);
+}
 
 /** Keeps votes and tallies consistent. Methods that take a transaction need their users locked. */
 @Injectable()
@@ -16,14 +24,13 @@ export class VotesService {
   /** Returns the stored vote, which is a newer one if `write` was ignored. */
   async writeVote(write: VoteWrite): Promise<Vote> {
     const { dilemmaId } = write;
-    const row = await this.repository.writeVote(write);
+    const row = await this.repository.writeVote(write).catch((error: unknown) => {
+      // A curator removed the option while the statement waited for the dilemma's lock.
+      throw isForeignKeyViolation(error) ? createInvalidOptionError(dilemmaId) : error;
+    });
     if (!row?.isUserFound) throw new UserNotFoundError();
     if (!row.isDilemmaFound) throw new ApiError('notFound', `Dilemma ${dilemmaId} does not exist.`);
-    if (!row.answeredAt) {
-      throw new ApiError('optionInvalid', `optionId is not an option of dilemma ${dilemmaId}.`, [
-        { field: 'optionId', code: 'invalid' },
-      ]);
-    }
+    if (!row.answeredAt) throw createInvalidOptionError(dilemmaId);
     return { dilemmaId, optionId: row.optionId, answeredAt: row.answeredAt.toISOString() };
   }
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { options, users } from '../../src/database/schema/index.js';
+import { dilemmas, options, users } from '../../src/database/schema/index.js';
 import { VotesService } from '../../src/votes/votes.service.js';
 import { useTestServer } from '../support/test-server.js';
 import { insertDilemma, readTallies, waitForBlockedQueries } from '../support/vote-fixtures.js';
@@ -109,21 +109,29 @@ it("stores the other votes when one vote's option is deleted concurrently", asyn
   expect(await pendingResults).toEqual(['optionInvalid', 1]);
 });
 
-it('locks users in primary-key order', async () => {
-  let pendingResults;
-  const unlockedUsers = await server.database.transaction(async (transaction) => {
-    const lockUser = (userId) =>
-      transaction
-        .select()
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('update', { skipLocked: true });
-    await lockUser(userIds[0]);
-    pendingResults = writeBatch([createWrite(1, 0), createWrite(0, 0)]);
-    await waitForBlockedQueries(server.database);
-    return lockUser(userIds[1]);
-  });
-  await pendingResults;
+it('repeats only the duplicate when a batch has one', async () => {
+  using querySpy = vi.spyOn(pg.Client.prototype, 'query');
 
-  expect(unlockedUsers).toHaveLength(1);
+  await writeBatch([createWrite(0, 0), createWrite(0, 1), createWrite(1, 1), createWrite(2, 1)]);
+
+  expect(querySpy).toHaveBeenCalledTimes(2);
+});
+
+it.each([
+  ['user', users, 'userId'],
+  ['dilemma', dilemmas, 'dilemmaId'],
+])("stores the other votes while one vote's %s is locked", async (_name, table, idField) => {
+  const otherDilemma = await insertDilemma(server.database);
+  const blockedWrite = createWrite(0, 0);
+  const otherWrite = createWrite(1, 0, { dilemmaId: otherDilemma.id, optionId: null });
+
+  let pendingResults;
+  await server.database.transaction(async (transaction) => {
+    await transaction.select().from(table).where(eq(table.id, blockedWrite[idField])).for('update');
+    pendingResults = writeBatch([blockedWrite]);
+    await server.app.get(VotesService).writeVote(otherWrite);
+    await waitForBlockedQueries(server.database);
+  });
+
+  expect(await pendingResults).toEqual([0]);
 });
