@@ -13,7 +13,7 @@ const COMPRESSORS = {
 const bodiesByValue = new WeakMap<object, Partial<Record<ContentEncoding, Buffer>>>();
 
 /** Returns a small, immutable `value` as compressed JSON, which is kept for as long as `value`. */
-export function compressOnce(value: object, encoding: ContentEncoding): Buffer {
+export function getCompressedJson(value: object, encoding: ContentEncoding): Buffer {
   const bodies = bodiesByValue.get(value) ?? {};
   bodiesByValue.set(value, bodies);
   return (bodies[encoding] ??= COMPRESSORS[encoding](JSON.stringify(value)));

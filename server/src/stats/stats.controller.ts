@@ -2,7 +2,7 @@ import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { CurrentUserId } from '../auth/current-user-id.decorator.js';
-import { compressOnce } from '../compression/compress-once.js';
+import { getCompressedJson } from '../compression/get-compressed-json.js';
 import { negotiateEncoding, setCompressedJsonHeaders } from '../compression/content-encoding.js';
 import { idSchema } from '../validation/common.schemas.js';
 import type { Stats } from './stats.rules.js';
@@ -32,7 +32,7 @@ export class StatsController {
     const encoding = negotiateEncoding(reply);
     if (!encoding) return stats;
     setCompressedJsonHeaders(reply, encoding);
-    return compressOnce(stats, encoding);
+    return getCompressedJson(stats, encoding);
   }
 
   @Get('me/stats')

@@ -28,7 +28,7 @@ function formatBreakdowns(publication: Publication, optionIds: string[]): Record
 @Injectable()
 export class StatsService {
   private readonly cache = new StatsCache();
-  /** A batch starts after each of its requests has arrived, so it sees each caller's own vote. */
+  private readonly pendingRefreshes = new Map<string, Promise<DilemmaStats | undefined>>();
   private readonly loader = createBatchLoader((dilemmaIds: readonly string[]) =>
     this.readStats(dilemmaIds),
   );
@@ -39,10 +39,15 @@ export class StatsService {
     private readonly votesService: VotesService,
   ) {}
 
-  /** For a cached dilemma, it does not check that the user still exists. */
+  /** A fresh cache entry needs no query, so only a miss checks that the user still exists. */
   async getStats(userId: string, dilemmaId: string, breakdown: Breakdown): Promise<Stats> {
-    if (!this.cache.hasStats(dilemmaId)) await this.usersRepository.getUser(userId);
-    const stats = await this.findStats(dilemmaId);
+    let stats = this.cache.getFreshStats(dilemmaId);
+    if (!stats) {
+      [stats] = await Promise.all([
+        this.findStats(dilemmaId),
+        this.usersRepository.getUser(userId),
+      ]);
+    }
     if (!stats) throw new ApiError('notFound', `Dilemma ${dilemmaId} does not exist.`);
     return stats.breakdowns[breakdown];
   }
@@ -67,21 +72,36 @@ export class StatsService {
 
   /** Resolves with undefined for an unknown or draft dilemma. */
   private async findStats(dilemmaId: string): Promise<DilemmaStats | undefined> {
-    return this.cache.getFreshStats(dilemmaId) ?? this.loader.load(dilemmaId);
+    // A batch starts after all of its requests have arrived, so it sees each caller's own vote.
+    if (!this.cache.hasStats(dilemmaId)) return this.loader.load(dilemmaId);
+    return this.cache.getFreshStats(dilemmaId) ?? this.refreshStats(dilemmaId);
+  }
+
+  /** Later requests share the read, so that a slow database does not receive more of them. */
+  private refreshStats(dilemmaId: string): Promise<DilemmaStats | undefined> {
+    const refresh =
+      this.pendingRefreshes.get(dilemmaId) ??
+      this.loader.load(dilemmaId).finally(() => this.pendingRefreshes.delete(dilemmaId));
+    this.pendingRefreshes.set(dilemmaId, refresh);
+    return refresh;
   }
 
   /** Sums the tallies only of the dilemmas that are not cached at their current revision. */
   private async readStats(dilemmaIds: readonly string[]): Promise<(DilemmaStats | undefined)[]> {
     const cachedIds = dilemmaIds.filter((dilemmaId) => this.cache.hasStats(dilemmaId));
     const revisions = await this.repository.findRevisions(cachedIds);
-    const renewed = new Map(
+    const renewedById = new Map(
       revisions.map(({ dilemmaId, revision }) => [
         dilemmaId,
         this.cache.renewStats(dilemmaId, revision),
       ]),
     );
-    const published = await this.publishDilemmas(dilemmaIds.filter((id) => !renewed.get(id)));
-    return dilemmaIds.map((dilemmaId) => renewed.get(dilemmaId) ?? published.get(dilemmaId));
+    const publishedById = await this.publishDilemmas(
+      dilemmaIds.filter((id) => !renewedById.get(id)),
+    );
+    return dilemmaIds.map(
+      (dilemmaId) => renewedById.get(dilemmaId) ?? publishedById.get(dilemmaId),
+    );
   }
 
   /** Runs one read and at most one write for any number of dilemmas, unless a write conflicts. */

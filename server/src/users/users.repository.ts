@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { eq, or, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { bindArray } from '../database/bind-array.js';
+import { createBatchLoader } from '../database/create-batch-loader.js';
 import type { Database, Transaction } from '../database/database.js';
 import { InjectDatabase } from '../database/database.module.js';
 import { users, type User } from '../database/schema/index.js';
@@ -15,19 +17,22 @@ function requireUser(user: User | undefined): User {
 /** Methods that return the user with `userId` throw `UserNotFoundError` if there is none. */
 @Injectable()
 export class UsersRepository {
-  private readonly findUserStatement;
+  private readonly findUsersStatement;
+  private readonly userLoader = createBatchLoader(async (userIds: readonly string[]) => {
+    const rows = await this.findUsersStatement.execute({ userIds });
+    return userIds.map((userId) => rows.find((row) => row.id === userId));
+  });
 
   constructor(@InjectDatabase() database: Database) {
-    this.findUserStatement = database
+    this.findUsersStatement = database
       .select()
       .from(users)
-      .where(eq(users.id, sql.placeholder('userId')))
-      .prepare('find_user');
+      .where(sql`${users.id} = any(${bindArray('userIds', 'uuid')})`)
+      .prepare('find_users');
   }
 
   async getUser(userId: string): Promise<User> {
-    const [user] = await this.findUserStatement.execute({ userId });
-    return requireUser(user);
+    return requireUser(await this.userLoader.load(userId));
   }
 
   /** Returns the id of the new user. */

@@ -231,6 +231,31 @@ describe('cache', () => {
       expect(findTallies).not.toHaveBeenCalled();
     });
 
+    it('shares one read among the requests that arrive during it', async () => {
+      await putVote(user, dilemma, 1);
+      expireCache();
+      using findRevisions = vi.spyOn(StatsRepository.prototype, 'findRevisions');
+
+      const pendingReads = [];
+      await server.database.transaction(async (transaction) => {
+        await transaction.execute(sql`lock table tally_revisions`);
+        pendingReads.push(getStats());
+        await waitForBlockedQueries(server.database);
+        pendingReads.push(server.app.get(StatsService).getStats(user.id, dilemma.id, 'all'));
+      });
+      await Promise.all(pendingReads);
+
+      expect(findRevisions).toHaveBeenCalledOnce();
+    });
+
+    it('rejects a deleted user once it has expired', async () => {
+      const reader = await server.createUser();
+      await reader.delete('/me');
+      expireCache();
+
+      expect((await getStats(undefined, reader)).code).toBe('unauthorized');
+    });
+
     it('notices a deletion on another instance', async () => {
       const reader = await server.createUser();
       await backup.createClient(user.accessToken).delete('/me');
