@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useLayoutEffect, useState, type Ref } from 'react';
 import { Keyboard, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,19 +9,32 @@ import { ListCell } from './ListCell';
 /** These lists are filtered and sorted in place, where anchoring to a row would move the header. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/** About one row of posters. Every mounted row renders again when a search changes the data. */
+/** About one row of posters. It is FlashList's default on phones, and half of that in a browser. */
 const DRAW_DISTANCE = 250;
+
+/**
+ * FlashList updates its layouts during render. If React discarded that render, as it does with an
+ * interrupted background render, the list would keep rows that its data does not have.
+ */
+function useCommittedValue<Value>(value: Value): Value {
+  const [committedValue, setCommittedValue] = useState(value);
+  useLayoutEffect(() => setCommittedValue(value), [value]);
+  return committedValue;
+}
 
 /** A virtualized list with the screen margins and the keyboard behaviour of a search screen. */
 export function List<Item>({
+  data,
   refreshing,
   onRefresh,
   ...props
 }: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+  const committedData = useCommittedValue(data);
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   return (
     <FlashList
+      data={committedData}
       CellRendererComponent={ListCell}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"

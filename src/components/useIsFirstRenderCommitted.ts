@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 
-/** False in the first render. What waits for true mounts in a background render. */
+/** Returns false in the first render, and true from the deferred render that follows it. */
 export function useIsFirstRenderCommitted(): boolean {
   return useDeferredValue(true, false);
 }

@@ -1,10 +1,11 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, ScreenContainer } from 'react-native-screens';
 
+import { IsVisibleContext } from '../components/useAnnouncement';
 import { useIsFirstRenderCommitted } from '../components/useIsFirstRenderCommitted';
 import { getI18n, useLocale } from '../i18n';
 import { selectLocale, useAppSelector } from '../store';
@@ -15,7 +16,8 @@ const INACTIVE = 0;
 const ACTIVE = 2;
 
 /** The root provider changes its language in a background render, which suits hidden content. */
-function LocaleProvider({ isVisible, children }: { isVisible: boolean; children: ReactNode }) {
+function LocaleProvider({ children }: { children: ReactNode }) {
+  const isVisible = useContext(IsVisibleContext);
   const currentLocale = useAppSelector(selectLocale);
   const deferredLocale = useLocale();
   const i18n = getI18n(isVisible ? currentLocale : deferredLocale);
@@ -35,7 +37,9 @@ function TabScreen({ isSelected, children }: { isSelected: boolean; children: Re
       aria-hidden={!isSelected}
       style={StyleSheet.absoluteFill}
     >
-      <LocaleProvider isVisible={isSelected}>{children}</LocaleProvider>
+      <IsVisibleContext value={isSelected}>
+        <LocaleProvider>{children}</LocaleProvider>
+      </IsVisibleContext>
     </Screen>
   );
 }
@@ -70,7 +74,7 @@ function TabNavigator({ children }: { children: ReactNode }) {
           ))}
         </ScreenContainer>
       </SafeAreaInsetsContext>
-      <LocaleProvider isVisible>
+      <LocaleProvider>
         <TabBar selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
       </LocaleProvider>
     </View>,

@@ -24,7 +24,7 @@ export function DilemmaScreen({ navigation, route }: ScreenProps<'Dilemma'>) {
   const isCovered = useAppSelector((state) => dilemma && selectIsSpoilerCovered(state, dilemma));
   const chosenOption = useAppSelector((state) => selectChosenOption(state, dilemmaId));
 
-  // Result replaces the form after a vote, and must not wait for the form to render again.
+  // The form is memoised, so deferring this prop keeps its update from delaying Result.
   const deferredOptionId = useDeferredValue(chosenOption?.id);
 
   if (dilemma?.status === 'published' && title?.status === 'published') {

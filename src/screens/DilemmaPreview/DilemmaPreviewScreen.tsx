@@ -50,7 +50,6 @@ export function DilemmaPreviewScreen({ route }: ScreenProps<'DilemmaPreview'>) {
   const { title, dilemma } = route.params;
   const { t } = useTranslation();
   const [locale, setLocale] = useState(useLocale());
-  // A separate instance, so that the language of the rest of the app does not change.
   const footer = (
     <>
       <Text

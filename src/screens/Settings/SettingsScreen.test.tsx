@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   createCatalogServer,
@@ -135,6 +136,14 @@ describe('the queue status', () => {
     await renderSettings(createFailingServer('optionInvalid'));
     expect(screen.getByText('Name of title-1')).toBeOnTheScreen();
     expect(screen.getByRole('alert', { name: /This option has been removed/ })).toBeOnTheScreen();
+  });
+
+  it('announces a rejected vote only once its tab is selected', async () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    await renderAnsweredApp(['dilemma-1-a'], createFailingServer('optionInvalid'));
+    expect(announce).not.toHaveBeenCalled();
+    await openTab('Settings');
+    expect(announce).toHaveBeenCalledWith(expect.stringMatching(/This option has been removed/));
   });
 
   it.each([

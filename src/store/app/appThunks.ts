@@ -30,14 +30,14 @@ export const startApp = createAppThunk('app/start', async (_, { dispatch, getSta
 
   dispatch(bootStatusChanged('loading'));
   // The catalog is the largest read and depends on no other, so it starts first. It never rejects.
-  const catalogLoad = extra.catalog.loadCatalog();
+  const catalogPromise = extra.catalog.loadCatalog();
   try {
     // The account loads first: it completes an interrupted removal of the account's documents.
     await extra.account.loadAccount();
     await Promise.all(PERSISTED_SLICES.map((slice) => slice.restoreState(extra.storage, dispatch)));
-    await catalogLoad;
+    await catalogPromise;
   } catch (error) {
-    await catalogLoad;
+    await catalogPromise;
     dispatch(bootStatusChanged('failed'));
     throw error;
   }
