@@ -18,6 +18,7 @@ const DRAW_DISTANCE = 250;
  */
 function useCommittedValue<Value>(value: Value): Value {
   const [committedValue, setCommittedValue] = useState(value);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- Only an effect runs after a commit.
   useLayoutEffect(() => setCommittedValue(value), [value]);
   return committedValue;
 }
