@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, ScreenContainer } from 'react-native-screens';
 
-import { IsVisibleContext } from '../components/useAnnouncement';
+import { IsVisibleContext } from '../components/IsVisibleContext';
 import { useIsFirstRenderCommitted } from '../components/useIsFirstRenderCommitted';
 import { getI18n, useLocale } from '../i18n';
 import { selectLocale, useAppSelector } from '../store';

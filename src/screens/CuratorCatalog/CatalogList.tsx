@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,10 +42,9 @@ export function CatalogList({ catalog, hasRefreshFailed, addAction, onRefresh }:
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ContentFilter>('all');
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const deferredQuery = useDeferredValue(query);
-  const rows = useCatalogRows(catalog, deferredQuery, filter);
+  const rows = useCatalogRows(catalog, query, filter);
   const dilemmaCount = rows.filter(({ content }) => isDilemma(content)).length;
-  const isCatalogEmpty = rows.length === 0 && deferredQuery === '' && filter === 'all';
+  const isCatalogEmpty = rows.length === 0 && query === '' && filter === 'all';
 
   function refreshList() {
     setIsRefreshing(true);

@@ -29,15 +29,12 @@ export const startApp = createAppThunk('app/start', async (_, { dispatch, getSta
   if (bootStatus === 'loading' || bootStatus === 'ready') return;
 
   dispatch(bootStatusChanged('loading'));
-  // The catalog is the largest read and depends on no other, so it starts first. It never rejects.
-  const catalogPromise = extra.catalog.loadCatalog();
   try {
     // The account loads first: it completes an interrupted removal of the account's documents.
     await extra.account.loadAccount();
     await Promise.all(PERSISTED_SLICES.map((slice) => slice.restoreState(extra.storage, dispatch)));
-    await catalogPromise;
+    await extra.catalog.loadCatalog();
   } catch (error) {
-    await catalogPromise;
     dispatch(bootStatusChanged('failed'));
     throw error;
   }
