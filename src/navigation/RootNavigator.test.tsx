@@ -62,6 +62,7 @@ describe('the tabs', () => {
     await openTab('Settings');
     await pressElement('radio', 'Русский');
     expect(screen.queryByText('Unanswered', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByText('Без ответа', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { dilemmas, options, users } from '../../src/database/schema/index.js';
 import { VotesService } from '../../src/votes/votes.service.js';
+import { runWhileLocked } from '../support/run-while-locked.js';
 import { useTestServer } from '../support/test-server.js';
 import { insertDilemma, readTallies, waitForBlockedQueries } from '../support/vote-fixtures.js';
 
@@ -13,7 +14,7 @@ let dilemma, userIds;
 beforeEach(async () => {
   dilemma = await insertDilemma(server.database);
   const rows = await server.database.insert(users).values(Array(4).fill({})).returning();
-  userIds = rows.map((row) => row.id).sort();
+  userIds = rows.map((row) => row.id);
 });
 
 function createWrite(userIndex: number, optionIndex: number, overrides = {}) {
@@ -99,14 +100,13 @@ it.each([
 });
 
 it("stores the other votes when one vote's option is deleted concurrently", async () => {
-  let pendingResults;
-  await server.database.transaction(async (transaction) => {
-    await transaction.delete(options).where(eq(options.id, dilemma.optionIds[0]));
-    pendingResults = writeBatch([createWrite(0, 0), createWrite(1, 1)]);
-    await waitForBlockedQueries(server.database);
-  });
+  const results = await runWhileLocked(
+    server.database,
+    (transaction) => transaction.delete(options).where(eq(options.id, dilemma.optionIds[0])),
+    () => writeBatch([createWrite(0, 0), createWrite(1, 1)]),
+  );
 
-  expect(await pendingResults).toEqual(['optionInvalid', 1]);
+  expect(results).toEqual(['optionInvalid', 1]);
 });
 
 it('repeats only the duplicate when a batch has one', async () => {
