@@ -16,7 +16,7 @@ const MAX_JSON_BYTES = 100 * 1024;
 const MAX_SYNCHRONOUS_COMPRESSION_BYTES = 64 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
-/** The API serves only JSON and images, so it sends no header that applies only to HTML. */
+/** The API serves only JSON and images, so a browser may neither run nor frame a response. */
 const DEFAULT_HEADERS = {
   // Keeps private data out of a phone's HTTP cache. A cacheable route overrides it.
   'cache-control': 'no-store',

@@ -9,7 +9,7 @@ import { ListCell } from './ListCell';
 /** These lists are filtered and sorted in place, where anchoring to a row would move the header. */
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/** About one row of posters. It is FlashList's default on phones, and half of that in a browser. */
+/** About one row of posters. FlashList's default is 250 on phones and 500 in a browser. */
 const DRAW_DISTANCE = 250;
 
 /**

@@ -49,6 +49,7 @@ export class StatsRepository {
       .from(dilemmas)
       .innerJoin(titles, IS_RELEASED_DILEMMA)
       .leftJoin(statsSnapshots, eq(statsSnapshots.dilemmaId, dilemmas.id))
+      // Not `bindArray`: its generic plan scans all snapshots of a small catalog, and is slower.
       .where(sql`${dilemmas.id} = any(${sql.placeholder('dilemmaIds')})`)
       .orderBy(dilemmas.id)
       .prepare('find_tallies');
